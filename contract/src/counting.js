@@ -1,0 +1,13 @@
+import { CHARS_PER_MINUTE } from "./limits.js";
+
+const SPOKEN_UNIT =
+    /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]|[ㄅ-ㄙ][ㄧ-ㄩ]?[ㄚ-ㄦ]?|[ㄧ-ㄩ][ㄚ-ㄦ]?|[ㄚ-ㄦ]|\p{Script=Latin}[\p{Script=Latin}\p{M}'’]*|\p{Nd}+(?:[.,．]\p{Nd}+)*/gu;
+
+/** How much there is to say: a Han character, a Zhuyin syllable, a Latin word or a number is one. */
+export const countSpoken = (text) => text.match(SPOKEN_UNIT)?.length ?? 0;
+
+/** The length that limits apply to: code points, with CRLF as one. */
+export const countTyped = (text) => Array.from(text.replace(/\r\n/g, "\n")).length;
+
+/** Minutes that `countSpoken` units take to read aloud, unrounded. */
+export const minutesToRead = (count) => count / CHARS_PER_MINUTE;

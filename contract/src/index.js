@@ -1,0 +1,5 @@
+export * from "./calls.js";
+export * from "./counting.js";
+export * from "./limits.js";
+export * from "./placeholders.js";
+export * from "./schemas.js";
