@@ -1,0 +1,129 @@
+import { Platform } from "react-native";
+import { device } from "./device";
+
+const join = (parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, "")).join("/");
+const parentOf = (path) => path.slice(0, path.lastIndexOf("/"));
+const everyPath = () => [...device.folders, ...device.files.keys()];
+
+const put = (operation, path, content) => {
+    device.beforeWrite(operation, path);
+    if (!device.folders.has(parentOf(path))) throw new Error("Destination does not exist");
+    device.files.set(path, content);
+};
+
+class Entry {
+    constructor(...parts) {
+        this.path = join(parts);
+    }
+
+    get name() {
+        return this.path.slice(parentOf(this.path).length + 1);
+    }
+
+    get parentDirectory() {
+        return new Directory(parentOf(this.path));
+    }
+
+    delete() {
+        device.beforeWrite("delete", this.path);
+        if (!this.exists) throw new Error("Unable to delete: path does not exist");
+        for (const path of everyPath().filter((item) => `${item}/`.startsWith(`${this.path}/`))) {
+            device.files.delete(path);
+            device.folders.delete(path);
+        }
+    }
+}
+
+export class File extends Entry {
+    get uri() {
+        return this.path;
+    }
+
+    get exists() {
+        return device.files.has(this.path);
+    }
+
+    get content() {
+        if (!this.exists) throw new Error("File does not exist");
+        return device.files.get(this.path);
+    }
+
+    get size() {
+        return this.content.audioMs * 16;
+    }
+
+    textSync() {
+        return this.content.text;
+    }
+
+    async bytes() {
+        return this.content;
+    }
+
+    /** Not atomic: the file is emptied first. */
+    write(content) {
+        put("create", this.path, { text: "" });
+        put("write", this.path, typeof content === "string" ? { text: content } : content);
+    }
+
+    copy(target, operation = "copy") {
+        if (target.uri.startsWith("content:")) throw new Error("Cannot be used with content URIs");
+        if (target.exists) throw new Error("Destination already exists");
+        put(operation, target.path, this.content);
+    }
+
+    move(target) {
+        this.copy(target, "move");
+        device.files.delete(this.path);
+        this.path = target.path;
+    }
+}
+
+export class Directory extends Entry {
+    static async pickDirectoryAsync() {
+        const isIos = Platform.OS === "ios";
+        if (!device.cancelsPicker) return new Directory(`${isIos ? "file:/" : "content:"}//picked`);
+        const code = isIos ? "ERR_FILE_PICKING_CANCELLED" : "ERR_PICKER_CANCELLED";
+        throw Object.assign(new Error("Cancelled"), { code });
+    }
+
+    get uri() {
+        return `${this.path}/`;
+    }
+
+    get exists() {
+        return device.folders.has(this.path);
+    }
+
+    create({ intermediates, idempotent } = {}) {
+        if (this.exists && idempotent) return;
+        if (this.exists) throw new Error("Unable to create: it already exists");
+        if (intermediates) this.parentDirectory.create({ intermediates, idempotent: true });
+        if (!this.parentDirectory.exists) throw new Error("Unable to create: no parent");
+        device.beforeWrite("mkdir", this.path);
+        device.folders.add(this.path);
+    }
+
+    /** Android's document provider numbers a name that is taken. */
+    createFile(name) {
+        const file = new File(this, name);
+        if (file.exists) return this.createFile(name.replace(/\.\w+$/, " (1)$&"));
+        put("create", file.path, { text: "" });
+        return file;
+    }
+
+    list() {
+        if (!this.exists) throw new Error("Directory does not exist");
+        return everyPath()
+            .filter((path) => parentOf(path) === this.path)
+            .map((path) => (device.folders.has(path) ? new Directory(path) : new File(path)));
+    }
+}
+
+export const Paths = {
+    document: new Directory("file:///documents"),
+    cache: new Directory("file:///cache"),
+    get availableDiskSpace() {
+        return device.freeBytes;
+    },
+};
