@@ -1,0 +1,27 @@
+import "../global.css";
+import { Slot } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import Breakdown from "../src/components/Breakdown";
+import DialogHost from "../src/components/ui/DialogHost";
+import { COLORS } from "../src/constants/theme";
+import { launch } from "../src/context/useLaunchStore";
+import { useLaunch } from "../src/hooks/useLaunch";
+import { useStrings } from "../src/hooks/useStrings";
+
+const RootLayout = () => {
+    const status = useLaunch();
+    const { common, launchFailed } = useStrings();
+    return (
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLORS.page }}>
+            <StatusBar style="light" />
+            {status === "ready" && <Slot />}
+            {status === "failed" && (
+                <Breakdown {...launchFailed} action={{ label: common.retry, onPress: launch }} />
+            )}
+            <DialogHost />
+        </GestureHandlerRootView>
+    );
+};
+
+export default RootLayout;

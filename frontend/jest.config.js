@@ -1,0 +1,33 @@
+const UNTRANSPILED = [
+    "(jest-)?react-native",
+    "@react-native",
+    "@react-navigation",
+    "@?expo",
+    "nativewind",
+];
+
+const project = (platform) => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ["<rootDir>/src"],
+    testMatch: ["**/*.test.js"],
+    setupFilesAfterEnv: ["<rootDir>/src/tests/setup.js"],
+    transform: {
+        "\\.[jt]sx?$": [
+            "babel-jest",
+            { caller: { name: "metro", bundler: "metro", platform }, cwd: __dirname },
+        ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
+    moduleNameMapper: {
+        "\\.css$": "<rootDir>/src/tests/mocks/stylesheet.js",
+        // expo-router's test library swaps in a Reanimated mock that sortable lists can't run on.
+        "^react-native-reanimated/mock$": "<rootDir>/src/tests/mocks/reanimated.js",
+    },
+});
+
+module.exports = {
+    projects: ["ios", "android"].map(project),
+    maxWorkers: 2,
+    testTimeout: 120_000,
+};

@@ -1,0 +1,20 @@
+import { View } from "react-native";
+import AppText from "./AppText";
+import Button from "./Button";
+import IconTile from "./IconTile";
+
+/** What a screen shows in place of content. `action` is `{label, onPress}`. */
+const EmptyState = ({ icon, tone, title, message, action }) => (
+    <View className="grow items-center justify-center gap-2 px-4 py-6">
+        <IconTile name={icon} tone={tone} size={96} isRound />
+        <AppText variant="title" role="heading" aria-level={2} className="mt-4 text-center">
+            {title}
+        </AppText>
+        <AppText tone="muted" className="text-center">
+            {message}
+        </AppText>
+        {action && <Button className="mt-4 min-w-44" {...action} />}
+    </View>
+);
+
+export default EmptyState;

@@ -1,0 +1,66 @@
+import { useFocusEffect } from "expo-router";
+import { KeyboardAvoidingView, Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { flushSaves } from "../../context/useSaveStore";
+import { goBack } from "../../hooks/navigation";
+import { useStrings } from "../../hooks/useStrings";
+import AppText from "./AppText";
+import IconButton from "./IconButton";
+import ScrollingPage from "./ScrollingPage";
+import StatusStrips from "./StatusStrips";
+
+const saveOnLeaving = () => () => void flushSaves();
+
+/**
+ * The frame of every screen: safe areas, a header with `actions` on its right, the content, and a
+ * `footer` within reach of the thumb. With `scrolls={false}` the content is unpadded and scrolls
+ * itself. `isRoot` gives a large title and no back button.
+ */
+const Screen = ({ title, actions, footer, scrolls = true, isRoot, onBack = goBack, children }) => {
+    const { common } = useStrings();
+    const insets = useSafeAreaInsets();
+    useFocusEffect(saveOnLeaving);
+
+    return (
+        <KeyboardAvoidingView
+            behavior="padding"
+            enabled={Platform.OS === "android"}
+            className="flex-1 bg-page"
+        >
+            <View
+                role="main"
+                className="w-full max-w-2xl flex-1 self-center"
+                style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+            >
+                <View className={`min-h-14 flex-row items-center pr-2 ${isRoot ? "pl-4" : "pl-1"}`}>
+                    {!isRoot && (
+                        <IconButton
+                            icon="chevron-back"
+                            tone="ink"
+                            label={common.back}
+                            onPress={onBack}
+                        />
+                    )}
+                    <AppText
+                        variant={isRoot ? "title" : "strong"}
+                        role="heading"
+                        numberOfLines={1}
+                        className="flex-1"
+                    >
+                        {title}
+                    </AppText>
+                    {actions}
+                </View>
+                <StatusStrips />
+                <View className="flex-1">
+                    {scrolls ? <ScrollingPage>{children}</ScrollingPage> : children}
+                </View>
+                {footer ? (
+                    <View className="gap-2 border-t border-divider px-4 py-3">{footer}</View>
+                ) : null}
+            </View>
+        </KeyboardAvoidingView>
+    );
+};
+
+export default Screen;

@@ -1,0 +1,45 @@
+import { createContext, useContext, useMemo, useRef } from "react";
+import { View } from "react-native";
+import Animated, { useAnimatedRef } from "react-native-reanimated";
+
+const PageContext = createContext(null);
+const HEADROOM = 96;
+
+/**
+ * The page that a component is in. `reveal(view, fraction)` scrolls to a point that far down the
+ * view, and `toTop()` to the start.
+ */
+export const usePage = () => useContext(PageContext);
+
+/** A padded column that scrolls, and keeps the caret clear of the iOS keyboard. */
+const ScrollingPage = ({ children }) => {
+    const scrollRef = useAnimatedRef();
+    const contentRef = useRef(null);
+    const page = useMemo(() => {
+        const scrollTo = (y) => scrollRef.current?.scrollTo({ y: Math.max(0, y) });
+        return {
+            scrollRef,
+            toTop: () => scrollTo(0),
+            reveal: (view, fraction = 0) =>
+                view?.measureLayout(contentRef.current, (_x, y, _width, height) =>
+                    scrollTo(y + height * fraction - HEADROOM),
+                ),
+        };
+    }, [scrollRef]);
+
+    return (
+        <Animated.ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            automaticallyAdjustKeyboardInsets
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flexGrow: 1 }}
+        >
+            <View ref={contentRef} collapsable={false} className="grow gap-4 px-4 pb-8 pt-2">
+                <PageContext value={page}>{children}</PageContext>
+            </View>
+        </Animated.ScrollView>
+    );
+};
+
+export default ScrollingPage;

@@ -1,0 +1,61 @@
+import { countTyped } from "@youliao/contract";
+import { useState } from "react";
+import { View } from "react-native";
+import { useStrings } from "../../hooks/useStrings";
+import { formatCount } from "../../rules/formatting";
+import AppText from "./AppText";
+import PlainInput from "./PlainInput";
+
+const NEAR_LIMIT = 0.8;
+
+/**
+ * A labelled field. Text over `max` is never cut: the field shows its count and says so.
+ * With `isLabelHidden`, only a screen reader gets the label. `isTall` starts it at three lines.
+ */
+const TextField = ({ label, hint, value, max, error, isLabelHidden, isTall, ...props }) => {
+    const strings = useStrings();
+    const [isFocused, setIsFocused] = useState(false);
+    const count = max ? countTyped(value) : 0;
+    const problem = count > max ? strings.common.overLimit(formatCount(count - max)) : error;
+    const restingBorder = isFocused ? "border-ink" : "border-edge";
+
+    return (
+        <View className="gap-2">
+            {!isLabelHidden && (
+                <View>
+                    <AppText variant="strong">{label}</AppText>
+                    {hint ? (
+                        <AppText variant="caption" tone="muted">
+                            {hint}
+                        </AppText>
+                    ) : null}
+                </View>
+            )}
+            <PlainInput
+                aria-label={label}
+                aria-invalid={Boolean(problem)}
+                value={value}
+                onFocus={() => setIsFocused(true)}
+                onBlur={() => setIsFocused(false)}
+                className={`rounded-control border bg-card px-4 py-2.5 font-regular ${
+                    problem ? "border-danger" : restingBorder
+                } ${isTall ? "min-h-28" : "min-h-12"}`}
+                {...props}
+            />
+            {problem || count >= max * NEAR_LIMIT ? (
+                <View className="flex-row gap-4 px-2">
+                    <AppText variant="caption" tone="danger" aria-live="polite" className="flex-1">
+                        {problem}
+                    </AppText>
+                    {count > 0 && (
+                        <AppText variant="caption" tone={count > max ? "danger" : "muted"}>
+                            {`${formatCount(count)} / ${formatCount(max)}`}
+                        </AppText>
+                    )}
+                </View>
+            ) : null}
+        </View>
+    );
+};
+
+export default TextField;

@@ -1,0 +1,79 @@
+import { create } from "zustand";
+import { GROUPS, keyOf } from "../services/storage/keys";
+import { UNREADABLE } from "../services/storage/recordFormat";
+import { readEpisodeRecord } from "../services/storage/records";
+import { flushWrites, queueWrite } from "../services/storage/writeQueue";
+import { getEpisode, touchEpisode } from "./useLibraryStore";
+
+/**
+ * The record groups of the episodes that have been opened, as `state[episodeId][group]`. Read
+ * them through the selectors below.
+ */
+export const useRecordsStore = create(() => ({}));
+
+/** A group's data, or null when it is absent, unreadable or not loaded. */
+export const selectRecord = (episodeId, group) => (state) => {
+    const data = state[episodeId]?.[group];
+    return data && data !== UNREADABLE ? data : null;
+};
+
+export const selectIsUnreadable = (episodeId, group) => (state) =>
+    state[episodeId]?.[group] === UNREADABLE;
+
+export const selectIsLoaded = (episodeId) => (state) =>
+    GROUPS.every((group) => state[episodeId]?.[group] !== undefined);
+
+export const getRecord = (episodeId, group) =>
+    selectRecord(episodeId, group)(useRecordsStore.getState());
+
+const held = (episodeId, group) => useRecordsStore.getState()[episodeId]?.[group];
+
+const hold = (episodeId, group, data) =>
+    useRecordsStore.setState((state) => ({ [episodeId]: { ...state[episodeId], [group]: data } }));
+
+/** Reads the groups that are not in memory yet: all of them unless some are named. */
+export const loadRecords = (episodeId, groups = GROUPS) =>
+    Promise.all(
+        groups.map(async (group) => {
+            const isWanted = () => getEpisode(episodeId) && held(episodeId, group) === undefined;
+            if (!isWanted()) return;
+            const data = await readEpisodeRecord(group, episodeId);
+            if (isWanted()) hold(episodeId, group, data);
+        }),
+    );
+
+const put = (episodeId, group, data) => {
+    hold(episodeId, group, data);
+    queueWrite(keyOf(group, episodeId), data);
+    const { groups } = getEpisode(episodeId);
+    const others = groups.filter((name) => name !== group);
+    const isSame = groups.includes(group) === (data !== null);
+    touchEpisode(episodeId, isSame ? {} : { groups: data ? [...others, group] : others });
+};
+
+/**
+ * Replaces a loaded group with `change(current)`, to be saved within a second. Null removes it.
+ * A deleted episode and an unreadable record are left as they are.
+ *
+ * @returns {boolean} Whether the change was made.
+ */
+export const changeRecord = (episodeId, group, change) => {
+    const current = held(episodeId, group);
+    if (!getEpisode(episodeId) || current === undefined || current === UNREADABLE) return false;
+    put(episodeId, group, change(current));
+    return true;
+};
+
+/** `changeRecord`, loading the group first. Resolves to whether the change reached storage. */
+export const commitRecord = async (episodeId, group, change) => {
+    if (held(episodeId, group) === undefined) await loadRecords(episodeId, [group]);
+    return changeRecord(episodeId, group, change) && flushWrites(keyOf(group, episodeId));
+};
+
+/** Removes a group at the host's word, even an unreadable one. */
+export const discardRecord = (episodeId, group) => {
+    if (getEpisode(episodeId)) put(episodeId, group, null);
+    return flushWrites();
+};
+
+export const forgetRecords = (episodeId) => useRecordsStore.setState({ [episodeId]: undefined });

@@ -1,0 +1,29 @@
+import { NotoSansTC_400Regular } from "@expo-google-fonts/noto-sans-tc/400Regular";
+import { NotoSansTC_600SemiBold } from "@expo-google-fonts/noto-sans-tc/600SemiBold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useFonts } from "expo-font";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { FONTS } from "../constants/theme";
+import { launch, useLaunchStore } from "../context/useLaunchStore";
+import { flushSaves } from "../context/useSaveStore";
+
+const FONT_FILES = {
+    [FONTS.regular]: NotoSansTC_400Regular,
+    [FONTS.strong]: NotoSansTC_600SemiBold,
+    ...Ionicons.font,
+};
+
+/** Starts the app and saves whenever it leaves the foreground. Gives loading, ready or failed. */
+export const useLaunch = () => {
+    const [hasFonts, fontError] = useFonts(FONT_FILES);
+    const status = useLaunchStore((state) => state.status);
+
+    useEffect(() => {
+        launch();
+        const subscription = AppState.addEventListener("change", flushSaves);
+        return () => subscription.remove();
+    }, []);
+
+    return hasFonts || fontError ? status : "loading";
+};

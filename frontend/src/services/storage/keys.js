@@ -1,0 +1,16 @@
+import { IS_DEMO } from "../../constants/build";
+
+const PREFIX = IS_DEMO ? "youliao-demo/" : "youliao/";
+
+/** What an episode holds beside its head, the `episode` record. Each group has its own key. */
+export const GROUPS = ["background", "outline", "script", "showNotes", "recordings"];
+
+/** `youliao/script/<id>` for a record of an episode, `youliao/settings` for one of the app. */
+export const keyOf = (kind, episodeId) => PREFIX + (episodeId ? `${kind}/${episodeId}` : kind);
+
+/** The reverse of `keyOf`, or null for a key that is not this build's. */
+export const parseKey = (key) => {
+    if (!key.startsWith(PREFIX)) return null;
+    const [kind, episodeId] = key.slice(PREFIX.length).split("/");
+    return { key, kind, episodeId };
+};
