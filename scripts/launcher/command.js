@@ -1,0 +1,19 @@
+import { constants } from "node:os";
+import { LaunchError } from "./errors.js";
+
+/**
+ * Runs a command's work. A signal becomes an ordinary exit, which ends supervised children too,
+ * and a LaunchError is printed as its message alone.
+ */
+export const runCommand = async (work) => {
+    for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
+        process.on(signal, () => process.exit(128 + constants.signals[signal]));
+    }
+    try {
+        await work();
+    } catch (error) {
+        if (!(error instanceof LaunchError)) throw error;
+        console.error(`\n${error.message}`);
+        process.exit(1);
+    }
+};

@@ -1,0 +1,51 @@
+import { readConfig, serveRelay, SettingsError } from "@youliao/relay";
+import { startAppServer } from "./appServer.js";
+import { LaunchError } from "./errors.js";
+import { chooseMode } from "./mode.js";
+import { chooseLanAddress, ensurePortFree, planAddresses } from "./network.js";
+import { succeeded } from "./processes.js";
+
+const announce = ({ appUrl, phoneUrl, relayUrl }, summary) => {
+    const forPhone = [
+        `On a phone, open ${phoneUrl} in Expo Go for SDK 54.`,
+        "Anyone on this network can reach the app and the relay.",
+    ];
+    const lines = [
+        `有料講稿 is running. Open ${appUrl}`,
+        ...(phoneUrl ? forPhone : []),
+        ...summary,
+        `Relay: ${relayUrl}`,
+        "Ctrl-C stops everything.",
+    ];
+    console.log(`\n${lines.map((line) => `  ${line}\n`).join("")}`);
+};
+
+const serve = async (options, env) => {
+    const { appPort, phone } = options;
+    const relayPort = readConfig(env).port;
+    const lanAddress = phone ? chooseLanAddress(env.PHONE_ADDRESS) : undefined;
+    const addresses = planAddresses({ appPort, relayPort, lanAddress });
+    await ensurePortFree("APP_PORT", appPort, addresses.listenHost);
+    await ensurePortFree("RELAY_PORT", relayPort, addresses.listenHost);
+
+    const { config, writer, appEnv, summary } = await chooseMode(options, env);
+    const allowedOrigins = [...addresses.appOrigins, ...config.allowedOrigins];
+    await serveRelay({ config: { ...config, host: addresses.listenHost, allowedOrigins }, writer });
+
+    const appServer = startAppServer({
+        port: appPort,
+        addresses,
+        appEnv: { ...appEnv, EXPO_PUBLIC_RELAY_URL: addresses.relayUrl },
+        onReady: () => announce(addresses, summary),
+    });
+    // In a terminal Expo reads the keys, so Ctrl-C reaches this process as Expo's exit.
+    await succeeded(appServer, "The app's server");
+    process.exit(0);
+};
+
+/** Runs the relay in this process and the app's server in a child, until either ends. */
+export const launch = (options, env) =>
+    serve(options, env).catch((error) => {
+        if (!(error instanceof SettingsError)) throw error;
+        throw new LaunchError(`Check the settings in .env:\n${error.message}`);
+    });

@@ -1,0 +1,32 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { expoEnvironment } from "../launcher/expo.js";
+import { readOptions } from "../launcher/settings.js";
+
+test("with no settings the app keeps one port, and the demo scores 3, then 8", () => {
+    const options = readOptions([], { APP_PORT: "" });
+    assert.deepEqual(options, { demo: false, phone: false, appPort: 8081, scores: [3, 8] });
+});
+
+test("the flags, the port and the demo's scores can be set", () => {
+    const options = readOptions(["--demo", "--phone"], { APP_PORT: "4000", DEMO_SCORES: "0, 10" });
+    assert.deepEqual(options, { demo: true, phone: true, appPort: 4000, scores: [0, 10] });
+});
+
+test("a bad setting or flag is named", () => {
+    assert.throws(() => readOptions([], { APP_PORT: "80a" }), /APP_PORT.*"80a"/);
+    assert.throws(() => readOptions([], { DEMO_SCORES: "3,11" }), /DEMO_SCORES.*"11"/);
+    assert.throws(() => readOptions([], { DEMO_SCORES: "3," }), /DEMO_SCORES/);
+    assert.throws(() => readOptions(["--tunnel"], {}), /--tunnel/);
+});
+
+test("Expo gets neither the model's key nor a leftover public setting", () => {
+    const inherited = { PATH: "/bin", MODEL_API_KEY: "secret", EXPO_PUBLIC_TEST_BUILD: "1" };
+    assert.deepEqual(expoEnvironment({ EXPO_PUBLIC_DEMO: "1" }, inherited), {
+        PATH: "/bin",
+        EXPO_NO_DOTENV: "1",
+        EXPO_NO_TELEMETRY: "1",
+        EXPO_OFFLINE: "1",
+        EXPO_PUBLIC_DEMO: "1",
+    });
+});
