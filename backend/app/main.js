@@ -1,0 +1,25 @@
+#!/usr/bin/env node
+import { existsSync } from "node:fs";
+import {
+    createChatModel,
+    createWriter,
+    readConfig,
+    readModelConfig,
+    serveRelay,
+    SettingsError,
+} from "./index.js";
+
+if (existsSync(".env")) process.loadEnvFile();
+
+try {
+    const config = readConfig(process.env);
+    const writer = createWriter(createChatModel(readModelConfig(process.env)), config);
+    const log = (entry) => console.log(JSON.stringify({ time: new Date(), ...entry }));
+    const app = await serveRelay({ config, writer, log });
+    console.log(`The relay is listening on ${app.listeningOrigin}`);
+    for (const signal of ["SIGTERM", "SIGINT"]) process.once(signal, () => app.close());
+} catch (error) {
+    if (!(error instanceof SettingsError) && !error.syscall) throw error;
+    console.error(`The relay did not start. Check its settings:\n${error.message}`);
+    process.exitCode = 1;
+}

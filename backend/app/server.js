@@ -1,0 +1,58 @@
+import Fastify from "fastify";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { RelayError } from "./errors.js";
+import { draftingRouter } from "./routers/drafting.js";
+import { sendFailure } from "./routers/failures.js";
+import { guardOrigins } from "./routers/guards.js";
+import { healthRouter } from "./routers/health.js";
+
+const BODY_LIMIT_BYTES = 256 * 1024;
+const UPLOAD_TIMEOUT_MS = 30_000;
+
+/**
+ * @param {object} parts
+ * @param {ReturnType<import("./config.js").readConfig>} parts.config
+ * @param {object} parts.writer From `createWriter` or `createStandIn`.
+ * @param {(entry: object) => void} [parts.log] Gets one entry a request, with no text or address.
+ */
+export const buildRelay = ({ config, writer, log = () => {} }) => {
+    const app = Fastify({
+        bodyLimit: BODY_LIMIT_BYTES,
+        requestTimeout: UPLOAD_TIMEOUT_MS,
+        // Fastify's own `true` would believe whatever addresses a client puts in the header.
+        trustProxy: config.trustProxy === true ? (_address, hop) => hop === 0 : config.trustProxy,
+        return503OnClosing: false,
+        frameworkErrors: sendFailure,
+    });
+    app.setValidatorCompiler(validatorCompiler);
+    app.setSerializerCompiler(serializerCompiler);
+    app.decorateRequest("failure", null);
+    app.setErrorHandler(sendFailure);
+    app.setNotFoundHandler(() => {
+        throw new RelayError("not_found");
+    });
+
+    app.addHook("onRequest", async (_request, reply) => {
+        reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
+    });
+    app.addHook("onResponse", async (request, reply) => {
+        const ms = Math.round(reply.elapsedTime);
+        log({ call: request.routeOptions.url, status: reply.statusCode, ms, ...request.failure });
+        // A kept-alive connection would hold a closing server open after its last request.
+        if (!app.server.listening) app.server.closeIdleConnections();
+    });
+
+    app.register(async (calls) => {
+        await guardOrigins(calls, config);
+        calls.register(healthRouter, { writer });
+        calls.register(draftingRouter, { config, writer });
+    });
+    return app;
+};
+
+/** Builds the relay and listens where the settings say. */
+export const serveRelay = async (parts) => {
+    const app = buildRelay(parts);
+    await app.listen({ port: parts.config.port, host: parts.config.host });
+    return app;
+};

@@ -1,0 +1,68 @@
+import OpenAI from "openai";
+import { RelayError } from "../../errors.js";
+
+/**
+ * @typedef {object} Model
+ * @property {(call: {messages: object[], schema?: {name: string, schema: object}, maxTokens: number,
+ *   signal: AbortSignal}) => AsyncIterable<{text?: string, finishReason?: string}>} stream
+ */
+
+/** An upstream error can quote the prompt or the key, so only its status is kept. */
+const withoutDetails = ({ status, code }) => {
+    const busyOrDown = status === 429 ? "model_busy" : "model_unavailable";
+    return new RelayError(code === "content_filter" ? "model_refused" : busyOrDown, {
+        upstreamStatus: status,
+    });
+};
+
+/** @returns {Model} A model behind any chat-completions server. */
+export const createChatModel = ({ baseUrl, name, apiKey, reasoningTokens }) => {
+    const client = new OpenAI({
+        baseURL: baseUrl,
+        apiKey: apiKey ?? "unset",
+        organization: null,
+        project: null,
+        maxRetries: 0,
+        logLevel: "off",
+    });
+
+    // Some servers silently ignore the newer field, which would lift the limit. Those that want it
+    // say so, and get it from then on.
+    let limitField = "max_tokens";
+
+    const open = async (call) => {
+        const { messages, schema, maxTokens, signal } = call;
+        const field = limitField;
+        const body = {
+            model: name,
+            messages,
+            stream: true,
+            [field]: maxTokens + reasoningTokens,
+            ...(schema && {
+                response_format: { type: "json_schema", json_schema: { ...schema, strict: true } },
+            }),
+        };
+        try {
+            return await client.chat.completions.create(body, { signal });
+        } catch (error) {
+            const wantsNewer = error.code === "unsupported_parameter" && error.param === field;
+            if (!wantsNewer || field !== "max_tokens") throw error;
+            limitField = "max_completion_tokens";
+            return open(call);
+        }
+    };
+
+    return {
+        async *stream(call) {
+            try {
+                for await (const { choices } of await open(call)) {
+                    const { delta, finish_reason: finishReason } = choices?.[0] ?? {};
+                    if (delta?.refusal) return yield { finishReason: "content_filter" };
+                    yield { text: delta?.content, finishReason };
+                }
+            } catch (error) {
+                throw withoutDetails(error);
+            }
+        },
+    };
+};

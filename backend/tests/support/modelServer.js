@@ -1,0 +1,68 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { json } from "node:stream/consumers";
+import { setTimeout as sleep } from "node:timers/promises";
+import { sampleReply } from "./sampleReplies.js";
+
+/** One token is a Chinese character or punctuation mark, or up to four ASCII characters. */
+export const tokensOf = (text) => text.match(/[\t-~]{1,4}|[^]/gu) ?? [];
+
+/** What a chat-completions request asks for: its schema's name, or `text`. */
+const describe = (body) => {
+    const { name = "text", schema } = body.response_format?.json_schema ?? {};
+    return { kind: name, schema, prompt: body.messages.map(({ content }) => content).join("\n\n") };
+};
+
+/**
+ * A chat-completions server on loopback.
+ *
+ * @param {object} [options]
+ * @param {Function} [options.reply] Given `{kind, schema, prompt, body}`, returns the text, or
+ *   `{text, finishReason, delta, hang}`, or `{status, error}`, or nothing for a sample reply.
+ * @param {{firstTokenMs: number, tokensPerSecond: number}} [options.pace] For each call.
+ */
+export const startModelServer = async ({ reply = () => {}, pace } = {}) => {
+    const calls = [];
+
+    const stream = async (response, { text = "", finishReason = "stop", delta, hang }) => {
+        const send = (choices) => response.write(`data: ${JSON.stringify({ choices })}\n\n`);
+        response.writeHead(200, { "content-type": "text/event-stream" });
+        const start = performance.now() + (pace?.firstTokenMs ?? 0);
+        for (const [index, content] of tokensOf(text).entries()) {
+            const wait = pace
+                ? start + (index * 1000) / pace.tokensPerSecond - performance.now()
+                : 0;
+            if (wait > 0) await sleep(wait);
+            if (response.destroyed) return;
+            send([{ delta: { content } }]);
+        }
+        if (hang) return;
+        if (finishReason) send([{ delta: delta ?? {}, finish_reason: finishReason }]);
+        send([]);
+        response.end("data: [DONE]\n\n");
+    };
+
+    const server = createServer(async (request, response) => {
+        const body = await json(request);
+        const call = { ...describe(body), body, headers: request.headers, isOpen: true };
+        call.closed = once(response, "close").then(() => (call.isOpen = false));
+        calls.push(call);
+
+        const given = (await reply(call)) ?? sampleReply(call);
+        const answer = typeof given === "string" ? { text: given } : given;
+        call.reply = answer.text ?? "";
+        if (!answer.status) return stream(response, answer);
+        response.writeHead(answer.status, { "content-type": "application/json" });
+        response.end(JSON.stringify({ error: answer.error }));
+    });
+    await once(server.listen({ port: 0, host: "127.0.0.1", backlog: 4096 }), "listening");
+
+    return {
+        calls,
+        url: `http://127.0.0.1:${server.address().port}/v1`,
+        close() {
+            server.close();
+            server.closeAllConnections();
+        },
+    };
+};

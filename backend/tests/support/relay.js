@@ -1,0 +1,53 @@
+import {
+    createChatModel,
+    createWriter,
+    readConfig,
+    readModelConfig,
+    serveRelay,
+} from "../../app/index.js";
+import { startModelServer } from "./modelServer.js";
+import { sampleOutline } from "./sampleReplies.js";
+
+export const brief = {
+    title: "我在最低點全賣了",
+    background: {
+        audience: "定期定額的上班族",
+        stance: "恐慌是因為沒留生活費",
+        experience: "帳面-87000 躲在公司廁所按賣出😭\r\n活存只剩三萬二",
+        avoid: "不要講財富自由",
+        hostPersona: "愛自嘲的行政",
+    },
+};
+export const scriptJob = { ...brief, outline: sampleOutline() };
+
+export const scriptOf = (...bodies) => ({
+    sections: bodies.map((body, index) => ({ heading: `第${index + 1}層`, body })),
+});
+
+/** The real relay over a loopback model, both closed when the test ends. */
+export const startRelay = async (t, { reply, env } = {}) => {
+    const model = await startModelServer({ reply });
+    const settings = { RELAY_PORT: "0", MODEL_BASE_URL: model.url, MODEL_NAME: "sample", ...env };
+    const config = readConfig(settings);
+    const logs = [];
+    const writer = createWriter(createChatModel(readModelConfig(settings)), config);
+    const app = await serveRelay({ config, writer, log: (entry) => logs.push(entry) });
+    t.after(() => {
+        model.close();
+        app.server.closeAllConnections();
+        return app.close();
+    });
+
+    const send = (path, body, { headers, signal } = {}) =>
+        fetch(app.listeningOrigin + path, {
+            method: "POST",
+            headers: { "content-type": "application/json", ...headers },
+            body: typeof body === "string" ? body : JSON.stringify(body),
+            signal,
+        });
+    const post = async (...request) => {
+        const response = await send(...request);
+        return { status: response.status, headers: response.headers, body: await response.json() };
+    };
+    return { url: app.listeningOrigin, calls: model.calls, logs, send, post };
+};
