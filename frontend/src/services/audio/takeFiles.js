@@ -1,14 +1,23 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 import { AUDIO_ROOT, episodePath } from "./takePaths";
 
 /*
  * Takes on the phone's disk. A `fileUri` is relative to the document folder, which iOS moves on
- * every update. A note marks a take whose saving or deleting has begun and not yet ended.
+ * every update; a `cachePath`, where the recorder writes, is relative to the cache. A note marks a
+ * take whose recording or deleting has begun and not yet ended.
  */
 
 const audioFile = (fileUri) => new File(Paths.document, fileUri);
 const noteFolder = () => new Directory(Paths.document, AUDIO_ROOT, "notes");
 const noteFile = (id) => new File(noteFolder(), `${id}.json`);
+const episodeFolder = (episodeId) => new Directory(Paths.document, episodePath(episodeId));
+const entriesOf = (folder) => (folder.exists ? folder.list() : []);
+
+const cachedFile = (cachePath) => {
+    const file = cachePath && new File(Paths.cache, cachePath);
+    return file?.exists ? file : null;
+};
 
 const remove = (entry) => {
     if (entry.exists) entry.delete();
@@ -23,9 +32,8 @@ export const writeNote = async (note) => {
 
 export const removeNote = async (id) => remove(noteFile(id));
 
-export const listNotes = async () => {
-    const folder = noteFolder();
-    return (folder.exists ? folder.list() : []).flatMap((file) => {
+export const listNotes = async () =>
+    entriesOf(noteFolder()).flatMap((file) => {
         const text = file.textSync();
         try {
             return [JSON.parse(text)];
@@ -35,11 +43,58 @@ export const listNotes = async () => {
             return [];
         }
     });
+
+/** The `fileUri` of each take that an episode has on disk. */
+export const listAudio = async (episodeId) =>
+    entriesOf(episodeFolder(episodeId)).map(({ name }) => `${episodePath(episodeId)}/${name}`);
+
+export const freeBytes = async () => Paths.availableDiskSpace ?? Infinity;
+
+export const cachePathOf = (uri) => decodeURI(Paths.relative(Paths.cache, uri));
+
+/** @returns {Promise<?{source: string, isKept: boolean}>} where a take's audio is, if anywhere */
+export const findAudio = async ({ fileUri, cachePath }) => {
+    const cached = cachedFile(cachePath);
+    if (cached) return { source: cached.uri, isKept: false };
+    const kept = audioFile(fileUri);
+    return kept.exists ? { source: kept.uri, isKept: true } : null;
+};
+
+/** Moves a take from the cache into the document folder. */
+export const keepAudio = async ({ fileUri, cachePath }) => {
+    const cached = cachedFile(cachePath);
+    if (!cached) return;
+    const target = audioFile(fileUri);
+    ensure(target.parentDirectory);
+    // Android 7 moves by copying, so a part of an earlier try may be in the way.
+    remove(target);
+    cached.move(target);
+};
+
+const unusedFile = (folder, name, number = 1) => {
+    const file = new File(folder, `${name}${number > 1 ? ` (${number})` : ""}.m4a`);
+    return file.exists ? unusedFile(folder, name, number + 1) : file;
+};
+
+/** Copies a take to a folder that the host picks. Resolves with false if they pick none. */
+export const copyAudioOut = async (fileUri, name) => {
+    const folder = await Directory.pickDirectoryAsync().catch((error) => {
+        if (!/CANCELLED/.test(error.code)) throw error;
+    });
+    if (!folder) return false;
+    if (Platform.OS === "android") {
+        // A picked folder has a content URI there, which `copy` refuses.
+        const bytes = await audioFile(fileUri).bytes();
+        folder.createFile(`${name}.m4a`, "audio/mp4").write(bytes);
+    } else {
+        audioFile(fileUri).copy(unusedFile(folder, name));
+    }
+    return true;
 };
 
 /** Removes a take's audio, wherever it has got to. */
 export const removeAudio = async ({ fileUri, cachePath }) => {
-    if (cachePath) remove(new File(Paths.cache, cachePath));
+    cachedFile(cachePath)?.delete();
     remove(audioFile(fileUri));
 };
 
@@ -52,7 +107,7 @@ const removeUnfinished = async (notes) => {
 
 export const removeEpisodeAudio = async (episodeId) => {
     await removeUnfinished((await listNotes()).filter((note) => note.episodeId === episodeId));
-    remove(new Directory(Paths.document, episodePath(episodeId)));
+    remove(episodeFolder(episodeId));
 };
 
 export const removeAllAudio = async () => {

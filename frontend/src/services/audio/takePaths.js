@@ -4,3 +4,7 @@ import { IS_DEMO } from "../../constants/build";
 export const AUDIO_ROOT = IS_DEMO ? "demo-takes" : "takes";
 
 export const episodePath = (episodeId) => `${AUDIO_ROOT}/${episodeId}`;
+
+export const takePath = (episodeId, id, extension) => `${episodePath(episodeId)}/${id}${extension}`;
+
+export const takeIdOf = (fileUri) => fileUri.replace(/^.*\/|\.\w+$/g, "");

@@ -48,10 +48,6 @@ export class File extends Entry {
         return device.files.get(this.path);
     }
 
-    get size() {
-        return this.content.audioMs * 16;
-    }
-
     textSync() {
         return this.content.text;
     }
@@ -123,6 +119,7 @@ export class Directory extends Entry {
 export const Paths = {
     document: new Directory("file:///documents"),
     cache: new Directory("file:///cache"),
+    relative: (from, to) => to.slice(from.uri.length),
     get availableDiskSpace() {
         return device.freeBytes;
     },

@@ -1,0 +1,70 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+import { ScrollView } from "react-native";
+import { enterStudio, useRecorderStore } from "../../context/useRecorderStore";
+import { useRecord } from "../../hooks/useEpisode";
+import { useStrings } from "../../hooks/useStrings";
+import { useTakeGuard } from "../../hooks/useTakeGuard";
+import { toParagraphs } from "../../rules/prompter";
+import Button from "../ui/Button";
+import EmptyState from "../ui/EmptyState";
+import Screen from "../ui/Screen";
+import PrompterSettings from "./PrompterSettings";
+import TakeShelf from "./TakeShelf";
+import Teleprompter from "./Teleprompter";
+import Transport from "./Transport";
+
+const Studio = ({ episodeId }) => {
+    const { studio } = useStrings();
+    const sections = useRecord(episodeId, "script", (script) => script?.sections);
+    const paragraphs = useMemo(() => toParagraphs(sections ?? []), [sections]);
+    const hasScript = paragraphs.length > 0;
+    const phase = useRecorderStore((state) => state.phase);
+    const [isRehearsing, setIsRehearsing] = useState(false);
+    const teleprompter = useRef(null);
+    if (isRehearsing && phase !== "idle") setIsRehearsing(false);
+
+    useEffect(() => enterStudio(episodeId), [episodeId]);
+    useTakeGuard();
+
+    return (
+        <Screen
+            title={studio.title}
+            scrolls={false}
+            actions={
+                hasScript && (
+                    <Button
+                        variant="quiet"
+                        icon="arrow-up"
+                        label={studio.toStart}
+                        onPress={() => teleprompter.current.rewind()}
+                    />
+                )
+            }
+            footer={
+                <>
+                    {hasScript && <PrompterSettings />}
+                    <Transport
+                        canRehearse={hasScript}
+                        isRehearsing={isRehearsing}
+                        onRehearse={setIsRehearsing}
+                    />
+                </>
+            }
+        >
+            {hasScript ? (
+                <Teleprompter
+                    ref={teleprompter}
+                    paragraphs={paragraphs}
+                    isMoving={phase === "recording" || isRehearsing}
+                />
+            ) : (
+                <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="grow">
+                    <EmptyState icon="mic" {...studio.noScript} />
+                </ScrollView>
+            )}
+            {!isRehearsing && <TakeShelf episodeId={episodeId} />}
+        </Screen>
+    );
+};
+
+export default Studio;

@@ -1,0 +1,115 @@
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef } from "react";
+import { advancePlace, offsetOfPlace, placeAtOffset } from "../rules/prompter";
+
+/** How long after the last sign of a hand, or of new layout, its scroll events may still come. */
+const SETTLE_MS = 300;
+/** Scroll views round their offset to pixels. */
+const ROUNDING = 2;
+/** After a longer stall the text carries on from where it stood, and does not leap. */
+const LONGEST_FRAME_MS = 250;
+
+const createMotion = () => ({
+    heights: [],
+    place: 0,
+    sentOffset: 0,
+    seenOffset: 0,
+    holds: new Set(),
+    handUntil: 0,
+    layoutUntil: 0,
+    realignFrame: null,
+});
+
+/**
+ * Moves a scroll view through the script at a reading rate, outside React's rendering. The hand
+ * always wins, and the same words stay on the reading line when the font size changes.
+ */
+export const usePrompterScroll = ({ paragraphCount, count, speed, fontSize, isMoving }) => {
+    const scrollRef = useRef(null);
+    const motion = useRef(null);
+    motion.current ??= createMotion();
+
+    const show = useCallback(() => {
+        const { current } = motion;
+        current.sentOffset = offsetOfPlace(current.heights, current.place);
+        scrollRef.current?.scrollTo({ y: current.sentOffset, animated: false });
+    }, []);
+
+    useLayoutEffect(() => {
+        const { current } = motion;
+        current.heights = Array.from({ length: paragraphCount }, (_, i) => current.heights[i] ?? 0);
+        // The view shifts by itself as the text reflows, before any new height is reported.
+        current.layoutUntil = performance.now() + SETTLE_MS;
+        return () => cancelAnimationFrame(current.realignFrame);
+    }, [fontSize, paragraphCount]);
+
+    const onParagraphHeight = useCallback(
+        (index, height) => {
+            const { current } = motion;
+            current.heights[index] = height;
+            current.layoutUntil = performance.now() + SETTLE_MS;
+            cancelAnimationFrame(current.realignFrame);
+            current.realignFrame = requestAnimationFrame(show);
+        },
+        [show],
+    );
+
+    useEffect(() => {
+        if (!isMoving || speed === 0) return undefined;
+        const { current } = motion;
+        let last = performance.now();
+        let frame;
+        const step = () => {
+            const now = performance.now();
+            if (current.holds.size === 0 && now >= current.handUntil) {
+                const ms = Math.min(now - last, LONGEST_FRAME_MS);
+                const pace = { heights: current.heights, count, speed };
+                current.place = advancePlace(pace, current.place, ms);
+                show();
+            }
+            last = now;
+            frame = requestAnimationFrame(step);
+        };
+        frame = requestAnimationFrame(step);
+        return () => cancelAnimationFrame(frame);
+    }, [isMoving, speed, count, show]);
+
+    const scrollProps = useMemo(() => {
+        const { current } = motion;
+        const hold = (kind) => () => current.holds.add(kind);
+        const letGo = (kind) => () => {
+            current.holds.delete(kind);
+            current.handUntil = performance.now() + SETTLE_MS;
+        };
+        const onScroll = ({ nativeEvent }) => {
+            const now = performance.now();
+            const offset = nativeEvent.contentOffset.y;
+            // Our own scrolling is reported a little late. Anything else is a hand, wheel or key.
+            const isEcho =
+                offset >= current.seenOffset - ROUNDING && offset <= current.sentOffset + ROUNDING;
+            const isOurs = now < current.layoutUntil || (isEcho && now >= current.handUntil);
+            current.seenOffset = offset;
+            if (isOurs && current.holds.size === 0) return;
+            current.place = placeAtOffset(current.heights, offset);
+            current.sentOffset = offset;
+            current.handUntil = now + SETTLE_MS;
+        };
+        return {
+            ref: scrollRef,
+            onScroll,
+            scrollEventThrottle: 1,
+            onTouchStart: hold("touch"),
+            onTouchEnd: letGo("touch"),
+            // A phone cancels the touch as its scroll view takes over, and reports the drag instead.
+            onTouchCancel: letGo("touch"),
+            onScrollBeginDrag: hold("drag"),
+            onScrollEndDrag: letGo("drag"),
+        };
+    }, []);
+
+    const rewind = useCallback(() => {
+        motion.current.place = 0;
+        show();
+    }, [show]);
+
+    return { scrollProps, onParagraphHeight, rewind };
+};
