@@ -19,9 +19,12 @@ const origins = z
 const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const isNetworkList = (list) =>
     list.split(",").every((item) => network.safeParse(item.trim()).success);
-const proxies = z.union([z.stringbool(), z.string().refine(isNetworkList, { abort: true })], {
-    error: "must be true, false, or the proxies' addresses or CIDR ranges with commas between them",
-});
+const proxies = z
+    .string()
+    .transform((value) => z.stringbool().safeParse(value).data ?? value)
+    .refine((value) => typeof value === "boolean" || isNetworkList(value), {
+        error: "must be true, false, or the proxies' addresses or CIDR ranges with commas between them",
+    });
 
 const relaySettings = z.object({
     RELAY_PORT: whole(0, 65535).default(8787),

@@ -75,7 +75,7 @@ const overlaps = (a, b) =>
 export const judgeSection = (section, answers, evidence, brief) => {
     // A placeholder is a question to the host: it can neither invent nor be bland.
     const faults = [...faultsOfModel(section, answers, brief), ...faultsOfCode(evidence, brief)]
-        .filter(({ quote }) => evidence.findSpoken(quote.replace(/〔[^〕]*〕?/g, "…")))
+        .filter(({ quote }) => evidence.findSpoken(quote))
         .filter((fault, at, all) => all.findIndex((other) => overlaps(fault, other)) === at);
 
     const isStale = evidence.isMostlyRetold || !answers.movesOn;

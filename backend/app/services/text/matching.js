@@ -16,7 +16,8 @@ const fold = (text) => foldWithOffsets(text).folded;
 
 /**
  * Makes a function that finds a quote in the text and returns it exactly as the text has it, or
- * undefined. Models change punctuation and script when they quote, and shorten with an ellipsis.
+ * undefined. Models change punctuation and script when they quote, shorten with an
+ * ellipsis, and run on into a placeholder.
  */
 export const createQuoteFinder = (text) => {
     const { folded, spans } = foldWithOffsets(text);
@@ -28,7 +29,9 @@ export const createQuoteFinder = (text) => {
         return at < 0 ? undefined : text.slice(spans[at][0], spans[at + wanted.length - 1][1]);
     };
     return (quote) => {
-        const [longestPart] = quote.split(/…+|\.{3,}/).sort((a, b) => b.length - a.length);
+        const [longestPart] = quote
+            .split(/…+|\.{3,}|〔[^〕]*〕?/)
+            .sort((a, b) => b.length - a.length);
         return locate(quote.trim()) ?? locate(longestPart.trim());
     };
 };

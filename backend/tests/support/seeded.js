@@ -1,0 +1,1 @@
+export const seeded = { seed: 20270106, numRuns: 300 };
