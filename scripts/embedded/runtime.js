@@ -25,7 +25,10 @@ export const loadEngine = async (file) => {
         contextSize: Math.min(CONTEXT_TOKENS, model.trainContextSize),
     });
     const chatWrapper = resolveChatWrapper(model, {
-        customWrapperSettings: { qwen: { thoughts: "discourage" } },
+        customWrapperSettings: {
+            qwen: { thoughts: "discourage" },
+            jinjaTemplate: { reasoning: false },
+        },
     });
     return {
         chat: new LlamaChat({ contextSequence: context.getSequence(), chatWrapper }),

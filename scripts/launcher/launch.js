@@ -12,7 +12,9 @@ const announce = ({ appUrl, phoneUrl, relayUrl }, summary) => {
     ];
     const lines = [
         `有料講稿 is running. Open ${appUrl}`,
-        ...(phoneUrl ? forPhone : []),
+        ...(phoneUrl
+            ? forPhone
+            : ["Only this machine can reach it. For a phone, use `npm run phone`."]),
         ...summary,
         `Relay: ${relayUrl}`,
         "Ctrl-C stops everything.",
