@@ -32,7 +32,7 @@ const EpisodeGate = ({ group, view: View }) => {
     if (!exists) return <NotFound />;
     if (isLoaded && !isUnreadable) return <View key={id} episodeId={id} />;
     return (
-        <Screen title={groups[group]}>
+        <Screen title={groups[group] ?? common.appName}>
             {isUnreadable ? (
                 <UnreadableNotice episodeId={id} group={group} />
             ) : (

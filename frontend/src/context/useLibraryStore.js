@@ -14,6 +14,10 @@ export const useLibraryStore = create(() => ({ episodes: [] }));
 export const selectEpisode = (id) => (state) => state.episodes.find((item) => item.id === id);
 export const getEpisode = (id) => selectEpisode(id)(useLibraryStore.getState());
 
+/** The generations that unchecked drafts hold. */
+export const selectHeldIds = ({ episodes }) =>
+    episodes.map(({ heldGeneration }) => heldGeneration).filter(Boolean);
+
 const withGroups = (head, groups) => ({ ...head, groups, stage: stageOf(groups) });
 
 export const loadLibrary = async () => {

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { generationHeldBy } from "../rules/allowance";
 import { GROUPS, keyOf } from "../services/storage/keys";
 import { UNREADABLE } from "../services/storage/recordFormat";
 import { readEpisodeRecord } from "../services/storage/records";
@@ -26,25 +27,36 @@ export const selectIsLoaded = (episodeId) => (state) =>
 export const getRecord = (episodeId, group) =>
     selectRecord(episodeId, group)(useRecordsStore.getState());
 
-const held = (episodeId, group) => useRecordsStore.getState()[episodeId]?.[group];
+const inMemory = (episodeId, group) => useRecordsStore.getState()[episodeId]?.[group];
 
-const hold = (episodeId, group, data) =>
+/** The head notes which generation its script holds, so the allowance needs no script read. */
+const noteHeldGeneration = (episodeId) => {
+    const heldGeneration = generationHeldBy(getRecord(episodeId, "script"));
+    if (getEpisode(episodeId).heldGeneration !== heldGeneration) {
+        touchEpisode(episodeId, { heldGeneration });
+    }
+};
+
+const remember = (episodeId, group, data) => {
     useRecordsStore.setState((state) => ({ [episodeId]: { ...state[episodeId], [group]: data } }));
+    if (group === "script") noteHeldGeneration(episodeId);
+};
 
 /** Reads the groups that are not in memory yet: all of them unless some are named. */
 export const loadRecords = (episodeId, groups = GROUPS) =>
     Promise.all(
         groups.map(async (group) => {
-            const isWanted = () => getEpisode(episodeId) && held(episodeId, group) === undefined;
+            const isWanted = () =>
+                getEpisode(episodeId) && inMemory(episodeId, group) === undefined;
             if (!isWanted()) return;
             const data = await readEpisodeRecord(group, episodeId);
-            if (isWanted()) hold(episodeId, group, data);
+            if (isWanted()) remember(episodeId, group, data);
         }),
     );
 
 const put = (episodeId, group, data) => {
-    hold(episodeId, group, data);
     queueWrite(keyOf(group, episodeId), data);
+    remember(episodeId, group, data);
     const { groups } = getEpisode(episodeId);
     const others = groups.filter((name) => name !== group);
     const isSame = groups.includes(group) === (data !== null);
@@ -58,7 +70,7 @@ const put = (episodeId, group, data) => {
  * @returns {boolean} Whether the change was made.
  */
 export const changeRecord = (episodeId, group, change) => {
-    const current = held(episodeId, group);
+    const current = inMemory(episodeId, group);
     if (!getEpisode(episodeId) || current === undefined || current === UNREADABLE) return false;
     put(episodeId, group, change(current));
     return true;
@@ -66,7 +78,7 @@ export const changeRecord = (episodeId, group, change) => {
 
 /** `changeRecord`, loading the group first. Resolves to whether the change reached storage. */
 export const commitRecord = async (episodeId, group, change) => {
-    if (held(episodeId, group) === undefined) await loadRecords(episodeId, [group]);
+    if (inMemory(episodeId, group) === undefined) await loadRecords(episodeId, [group]);
     return changeRecord(episodeId, group, change) && flushWrites(keyOf(group, episodeId));
 };
 

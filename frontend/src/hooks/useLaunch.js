@@ -6,6 +6,8 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 import { FONTS } from "../constants/theme";
 import { launch, useLaunchStore } from "../context/useLaunchStore";
+import { recountAllowance } from "../context/useQuotaStore";
+import { followConnection } from "../context/useRelayStore";
 import { flushSaves } from "../context/useSaveStore";
 
 const FONT_FILES = {
@@ -21,9 +23,12 @@ export const useLaunch = () => {
 
     useEffect(() => {
         launch();
-        const subscription = AppState.addEventListener("change", flushSaves);
+        const subscription = AppState.addEventListener("change", (state) =>
+            state === "active" ? recountAllowance() : flushSaves(),
+        );
         return () => subscription.remove();
     }, []);
+    useEffect(followConnection, []);
 
     return hasFonts || fontError ? status : "loading";
 };

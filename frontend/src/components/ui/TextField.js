@@ -8,11 +8,20 @@ import PlainInput from "./PlainInput";
 
 const NEAR_LIMIT = 0.8;
 
+const BOX = "rounded-control border bg-card px-4 py-2.5 font-regular";
+const LOOKS = {
+    box: `${BOX} min-h-12`,
+    tall: `${BOX} min-h-28`,
+    line: "min-h-11 border-b px-0 py-2 font-regular",
+    bare: "min-h-11 border-0 px-0 py-2 font-regular",
+    heading: "min-h-11 border-b px-0 py-2 font-strong",
+};
+
 /**
  * A labelled field. Text over `max` is never cut: the field shows its count and says so.
- * With `isLabelHidden`, only a screen reader gets the label. `isTall` starts it at three lines.
+ * With `isLabelHidden`, only a screen reader gets the label. `look` is one of LOOKS.
  */
-const TextField = ({ label, hint, value, max, error, isLabelHidden, isTall, ...props }) => {
+const TextField = ({ label, hint, value, max, error, isLabelHidden, look = "box", ...props }) => {
     const strings = useStrings();
     const [isFocused, setIsFocused] = useState(false);
     const count = max ? countTyped(value) : 0;
@@ -37,9 +46,7 @@ const TextField = ({ label, hint, value, max, error, isLabelHidden, isTall, ...p
                 value={value}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
-                className={`rounded-control border bg-card px-4 py-2.5 font-regular ${
-                    problem ? "border-danger" : restingBorder
-                } ${isTall ? "min-h-28" : "min-h-12"}`}
+                className={`${LOOKS[look]} ${problem ? "border-danger" : restingBorder}`}
                 {...props}
             />
             {problem || count >= max * NEAR_LIMIT ? (

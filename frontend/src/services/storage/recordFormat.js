@@ -24,6 +24,10 @@ const background = record({
     approach: z.enum(["auto", ...MODES]),
 });
 
+const outlineContent = record({
+    sections: z.array(record({ heading: text, points: z.array(text) })),
+});
+
 const scriptSection = record({
     id: text,
     heading: text,
@@ -54,6 +58,7 @@ const SHAPES = {
             sections: z.array(scriptSection),
             blandStatus: z.enum(["passed", "rewritten", "failed"]).optional(),
             attempts: z.literal([1, 2]),
+            outline: outlineContent.optional(),
         }),
     ),
     showNotes: withPrevious(record({ body: text })),

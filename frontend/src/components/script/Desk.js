@@ -1,0 +1,47 @@
+import { useState } from "react";
+import { getRecord } from "../../context/useRecordsStore";
+import { useSectionIds } from "../../hooks/useSectionIds";
+import { useStrings } from "../../hooks/useStrings";
+import { standingPassages } from "../../rules/review";
+import GenerateButton from "../generation/GenerateButton";
+import BeforeRecording from "./BeforeRecording";
+import ScriptSummary from "./ScriptSummary";
+import SectionCard from "./SectionCard";
+
+/** The script to edit. Each part reads its own slice, so a keystroke redraws only its section. */
+const Desk = ({ episodeId }) => {
+    const { script, showNotes } = useStrings();
+    const ids = useSectionIds(episodeId, "script");
+    const [handles] = useState(() => new Map());
+
+    const openPassages = () =>
+        getRecord(episodeId, "script")
+            .sections.filter((section) => standingPassages(section).length)
+            .forEach(({ id }, index) => handles.get(id).openPassages(index === 0));
+
+    return (
+        <>
+            <ScriptSummary episodeId={episodeId} onOpenPassages={openPassages} />
+            <BeforeRecording
+                episodeId={episodeId}
+                onShow={(id, start, end) => handles.get(id).select(start, end)}
+            />
+            {ids.map((id) => (
+                <SectionCard key={id} episodeId={episodeId} sectionId={id} handles={handles} />
+            ))}
+            <GenerateButton
+                variant="secondary"
+                task={{ episodeId, kind: "showNotes", opensResult: true }}
+                label={showNotes.generate}
+            />
+            <GenerateButton
+                variant="secondary"
+                icon="refresh"
+                task={{ episodeId, kind: "script" }}
+                label={script.regenerateAll}
+            />
+        </>
+    );
+};
+
+export default Desk;

@@ -1,0 +1,72 @@
+import { countSpoken } from "@youliao/contract";
+import { memo, useCallback, useImperativeHandle, useRef } from "react";
+import { getRecord } from "../../context/useRecordsStore";
+import { useRecord } from "../../hooks/useEpisode";
+import { useJob } from "../../hooks/useJob";
+import { findSection } from "../../rules/script";
+import Card from "../ui/Card";
+import SectionEditor from "./SectionEditor";
+import SectionHeader from "./SectionHeader";
+import SectionReview from "./SectionReview";
+
+/** The text that a job is writing for a section, or undefined if it is not writing that one. */
+const liveTextFor = ({ task, step, liveText }, section) => {
+    if (task.sectionId === section?.id) return liveText[section?.order] ?? "";
+    return step === "script" || section?.isEdited ? undefined : liveText[section?.order];
+};
+
+/** One section at the desk. It enters `{select, openPassages}` in `handles` under its id. */
+const SectionCard = ({ episodeId, sectionId, handles }) => {
+    const section = useRecord(episodeId, "script", (script) => findSection(script, sectionId));
+    const liveText = useJob(episodeId, (job) => liveTextFor(job, section));
+    const editor = useRef(null);
+    const review = useRef(null);
+
+    const register = useCallback(
+        (handle) => void handles.set(sectionId, handle),
+        [handles, sectionId],
+    );
+    useImperativeHandle(
+        register,
+        () => ({
+            select: (start, end) => editor.current.select(start, end),
+            openPassages: (isRevealed) => review.current.open(isRevealed),
+        }),
+        [],
+    );
+
+    const showQuote = useCallback(
+        (quote) => {
+            const start = findSection(getRecord(episodeId, "script"), sectionId).body.indexOf(
+                quote,
+            );
+            editor.current.select(start, start + quote.length);
+        },
+        [episodeId, sectionId],
+    );
+
+    if (!section) return null;
+    return (
+        <Card className="gap-3">
+            <SectionHeader
+                position={section.order + 1}
+                heading={section.heading}
+                count={liveText ? countSpoken(liveText) : section.charCount}
+            />
+            <SectionEditor
+                ref={editor}
+                episodeId={episodeId}
+                section={section}
+                liveText={liveText}
+            />
+            <SectionReview
+                ref={review}
+                episodeId={episodeId}
+                sectionId={sectionId}
+                onShowQuote={showQuote}
+            />
+        </Card>
+    );
+};
+
+export default memo(SectionCard);

@@ -1,0 +1,102 @@
+import { countTyped, LIMITS } from "@youliao/contract";
+import { EMPTY_BACKGROUND, isFilled, withAnswer } from "../rules/background";
+import { changeById, replaceAt } from "../rules/lists";
+import { editedOutline } from "../rules/outline";
+import { withoutNote } from "../rules/review";
+import { changeSection, findSection, withTypedBody } from "../rules/script";
+import { swapVersions } from "../rules/versions";
+import { newId } from "../services/ids";
+import { setFailure } from "./useJobsStore";
+import { changeRecord, discardRecord, getRecord } from "./useRecordsStore";
+import { flushSaves } from "./useSaveStore";
+
+// The host's changes to an episode's records. Each is saved within a second.
+
+export const changeBackground = (episodeId, changes) =>
+    changeRecord(episodeId, "background", (background) => ({
+        ...(background ?? EMPTY_BACKGROUND),
+        episodeId,
+        ...changes,
+    }));
+
+/** `change` gives the fields to replace. */
+export const editOutline = (episodeId, change) =>
+    changeRecord(episodeId, "outline", (outline) => editedOutline(outline, change(outline)));
+
+export const editOutlineSections = (episodeId, change) =>
+    editOutline(episodeId, ({ sections }) => ({ sections: change(sections) }));
+
+export const editOutlineSection = (episodeId, id, changes) =>
+    editOutlineSections(episodeId, (sections) =>
+        changeById(sections, id, (section) => ({ ...section, ...changes })),
+    );
+
+export const addOutlineSection = (episodeId) =>
+    editOutlineSections(episodeId, (sections) => [
+        ...sections,
+        { id: newId(), heading: "", points: [""] },
+    ]);
+
+export const typeInSection = (episodeId, sectionId, body) =>
+    changeRecord(episodeId, "script", (script) => withTypedBody(script, sectionId, body));
+
+const annotate = (episodeId, sectionId, change) =>
+    changeRecord(episodeId, "script", (script) => changeSection(script, sectionId, change));
+
+export const confirmNumber = (episodeId, sectionId, quote) =>
+    annotate(episodeId, sectionId, (section) => withoutNote(section, quote));
+
+export const typeAnswer = (episodeId, sectionId, index, answer) =>
+    annotate(episodeId, sectionId, (section) => ({
+        ...section,
+        passages: replaceAt(section.passages, index, { ...section.passages[index], answer }),
+    }));
+
+const isWaiting = ({ answer = "", isAnswered }) => isFilled(answer) && !isAnswered;
+
+/**
+ * Adds the answers typed under a section to the experience field.
+ *
+ * @returns {boolean} Whether they have taken that field over its limit.
+ */
+export const fileAnswers = (episodeId, sectionId) => {
+    const { heading, passages } = findSection(getRecord(episodeId, "script"), sectionId);
+    const waiting = passages.filter(isWaiting);
+    if (!waiting.length) return false;
+    const { experience } = waiting.reduce(
+        (background, passage) => withAnswer(background, heading, passage),
+        getRecord(episodeId, "background") ?? EMPTY_BACKGROUND,
+    );
+    if (!changeBackground(episodeId, { experience })) return false;
+    annotate(episodeId, sectionId, (section) => ({
+        ...section,
+        passages: passages.map((item) => (isWaiting(item) ? { ...item, isAnswered: true } : item)),
+    }));
+    flushSaves();
+    return countTyped(experience) > LIMITS.field;
+};
+
+export const typeShowNotes = (episodeId, body) =>
+    changeRecord(episodeId, "showNotes", (notes) => ({
+        ...notes,
+        body,
+        updatedAt: new Date().toISOString(),
+        isEdited: true,
+    }));
+
+// A failed job's retry refers to the version that was showing, so it goes with that version.
+
+export const restorePrevious = (episodeId, group) => {
+    setFailure(episodeId, null);
+    changeRecord(episodeId, group, swapVersions);
+    if (group === "outline") {
+        const { mode, modeSource } = getRecord(episodeId, group);
+        changeBackground(episodeId, { approach: modeSource === "user" ? mode : "auto" });
+    }
+    flushSaves();
+};
+
+export const deleteWork = (episodeId, group) => {
+    setFailure(episodeId, null);
+    discardRecord(episodeId, group);
+};

@@ -1,0 +1,37 @@
+import { create } from "zustand";
+import { countFilledFields, EMPTY_BACKGROUND, isFilled } from "../rules/background";
+import { newId } from "../services/ids";
+import { storeNewEpisode } from "../services/storage/episodes";
+import { keyOf } from "../services/storage/keys";
+import { readAppRecord } from "../services/storage/records";
+import { queueWrite } from "../services/storage/writeQueue";
+import { getEpisode, listEpisode } from "./useLibraryStore";
+
+/** `unsaved` is what the New episode form holds, kept until it is saved or cleared. */
+export const useNewEpisodeStore = create(() => ({ unsaved: null }));
+
+export const blankForm = () => ({ id: newId(), title: "", background: EMPTY_BACKGROUND });
+
+export const keepForm = (form) => {
+    const hasText = form && (isFilled(form.title) || countFilledFields(form.background) > 0);
+    const unsaved = hasText ? form : null;
+    useNewEpisodeStore.setState({ unsaved });
+    queueWrite(keyOf("newEpisode"), unsaved);
+};
+
+/** Call it after the library has loaded: a form whose episode exists was saved just before a kill. */
+export const loadUnsavedForm = async () => {
+    const unsaved = await readAppRecord("newEpisode");
+    if (unsaved && getEpisode(unsaved.id)) keepForm(null);
+    else useNewEpisodeStore.setState({ unsaved });
+};
+
+/** Resolves to whether the episode now exists. If not, the form is kept. */
+export const createEpisode = async ({ id, title, background }) => {
+    const createdAt = new Date().toISOString();
+    const head = { id, title: title.trim(), createdAt, updatedAt: createdAt, stage: "draft" };
+    if (!(await storeNewEpisode(head, { ...background, episodeId: id }))) return false;
+    listEpisode(head, ["background"]);
+    keepForm(null);
+    return true;
+};

@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import { requestGeneration } from "../context/generation";
+import { setAwaitingPurchase, useJobsStore } from "../context/useJobsStore";
+import { TASKS } from "../rules/tasks";
+import { GROUP_SCREENS, openEpisodeScreen } from "./navigation";
+
+/** What `pick` takes from an episode's running job, or undefined when it has none. */
+export const useJob = (episodeId, pick) =>
+    useJobsStore(({ running }) => running[episodeId] && pick(running[episodeId]));
+
+export const useFailure = (episodeId) => useJobsStore(({ failed }) => failed[episodeId]);
+
+/** The record group that a job or a failure is about. */
+export const groupOf = ({ task }) => TASKS[task.kind].group;
+
+/**
+ * Asks for a generation, opening the Paywall when none is left. With `opensResult`, a task that
+ * starts also leads to the screen where its result will be.
+ */
+export const generate = async ({ opensResult, ...task }) => {
+    const outcome = await requestGeneration(task);
+    if (outcome === "paywall") {
+        setAwaitingPurchase({ ...task, opensResult });
+        router.navigate("/paywall");
+    }
+    if (outcome === "started" && opensResult) {
+        openEpisodeScreen(GROUP_SCREENS[groupOf({ task })], task.episodeId);
+    }
+};
