@@ -14,8 +14,9 @@ const UPLOAD_TIMEOUT_MS = 30_000;
  * @param {ReturnType<import("./config.js").readConfig>} parts.config
  * @param {object} parts.writer From `createWriter` or `createStandIn`.
  * @param {(entry: object) => void} [parts.log] Gets one entry a request, with no text or address.
+ * @param {[Function, object][]} [parts.plugins] Fastify plugins that must see the routes being added.
  */
-export const buildRelay = ({ config, writer, log = () => {} }) => {
+export const buildRelay = ({ config, writer, log = () => {}, plugins = [] }) => {
     const app = Fastify({
         bodyLimit: BODY_LIMIT_BYTES,
         requestTimeout: UPLOAD_TIMEOUT_MS,
@@ -42,6 +43,7 @@ export const buildRelay = ({ config, writer, log = () => {} }) => {
         if (!app.server.listening) app.server.closeIdleConnections();
     });
 
+    for (const [plugin, options] of plugins) app.register(plugin, options);
     app.register(async (calls) => {
         await guardOrigins(calls, config);
         calls.register(healthRouter, { writer });
