@@ -1,8 +1,9 @@
 import { MAX_TAKE_NAME, toFileName } from "../rules/takes";
 import { copyAudioOut } from "../services/audio/takeFiles";
+import { askToDelete } from "./deletion";
 import { renameRecording } from "./recordings";
 import { deleteTake } from "./takeRecovery";
-import { askForText, askToConfirm } from "./useDialogStore";
+import { askForText } from "./useDialogStore";
 import { getEpisode } from "./useLibraryStore";
 import { playTake, stopPlaying, usePlaybackStore } from "./usePlaybackStore";
 import { showNotice } from "./useRecorderStore";
@@ -29,8 +30,8 @@ export const copyTakeOut = (take) =>
     );
 
 export const askToDeleteTake = async (take) => {
-    const { title, ...dialog } = getStrings().studio.deleting;
-    if (!(await askToConfirm({ ...dialog, icon: "trash", title: title(take.name) }))) return;
+    const { title, message } = getStrings().studio.deleting;
+    if (!(await askToDelete(title(take.name), message))) return;
     if (isPlaying(take)) await stopPlaying();
     await deleteTake(take).catch(() => showNotice("notDeleted"));
 };

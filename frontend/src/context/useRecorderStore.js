@@ -14,9 +14,15 @@ const IDLE = { phase: "idle", elapsedMs: 0, live: null, note: null };
 
 /**
  * `phase` is idle, starting, recording, paused or saving. `notice` names an entry of the strings'
- * `studio.notices`, and `episodeId` the episode whose Studio is open.
+ * `studio.notices`, and `visit` is `{episodeId}` while a Studio is in front. `hasUnsaved` is true
+ * while one of its takes has stopped and could not be stored.
  */
-export const useRecorderStore = create(() => ({ ...IDLE, notice: null, episodeId: null }));
+export const useRecorderStore = create(() => ({
+    ...IDLE,
+    notice: null,
+    visit: null,
+    hasUnsaved: false,
+}));
 
 const { getState, setState } = useRecorderStore;
 
@@ -33,12 +39,14 @@ export const stopTake = async (reason = null) => {
     const { live, note } = getState();
     if (!selectIsMidTake(getState())) return true;
     setState({ phase: "saving", notice: null });
-    const notice = await saveTake(note, await live.close()).then(
-        (hasAudio) => (hasAudio ? reason : "noAudio"),
-        () => "unsaved",
-    );
-    setState({ ...IDLE, notice });
-    return notice !== "unsaved";
+    try {
+        const hasAudio = await saveTake(note, await live.close());
+        setState({ ...IDLE, notice: hasAudio ? reason : "noAudio" });
+        return true;
+    } catch {
+        setState({ ...IDLE, hasUnsaved: true });
+        return false;
+    }
 };
 
 const follow = ({ isRunning, elapsedMs, wasInterrupted }) => {
@@ -62,8 +70,9 @@ const hasRoom = async () => {
     return askToConfirm({ ...dialog, icon: "warning", tone: "warning" });
 };
 
-const begin = async (episodeId) => {
-    const hasLeft = () => getState().episodeId !== episodeId;
+const begin = async (visit) => {
+    const { episodeId } = visit;
+    const hasLeft = () => getState().visit !== visit;
     await stopPlaying();
     if (!(await askForMicrophone())) return showNotice("denied");
     if (hasLeft() || !(await hasRoom())) return;
@@ -79,10 +88,10 @@ const begin = async (episodeId) => {
 };
 
 export const startTake = async () => {
-    const { phase, episodeId } = getState();
-    if (phase !== "idle") return;
+    const { phase, visit } = getState();
+    if (phase !== "idle" || !visit) return;
     setState({ phase: "starting", notice: null });
-    await begin(episodeId).catch(() => showNotice("microphoneBusy"));
+    await begin(visit).catch(() => showNotice("microphoneBusy"));
     if (getState().phase === "starting") setState(IDLE);
 };
 
@@ -94,16 +103,18 @@ export const resumeTake = () =>
         .catch(() => showNotice("microphoneBusy"));
 
 export const retryUnsaved = async () => {
-    showNotice(null);
-    if (!(await recoverEpisodeTakes(getState().episodeId))) showNotice("unsaved");
+    const { visit } = getState();
+    const isRecovered = await recoverEpisodeTakes(visit.episodeId);
+    if (getState().visit === visit) setState({ hasUnsaved: !isRecovered });
 };
 
 /** Returns a function for leaving, which saves a take that is still going. */
 export const enterStudio = (episodeId) => {
-    setState({ episodeId });
+    const visit = { episodeId };
+    setState({ visit, notice: null, hasUnsaved: false });
     retryUnsaved();
     return () => {
-        if (getState().episodeId === episodeId) setState({ episodeId: null });
+        if (getState().visit === visit) setState({ visit: null });
         stopPlaying();
         stopTake();
     };

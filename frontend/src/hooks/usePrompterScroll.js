@@ -1,21 +1,21 @@
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef } from "react";
 import { advancePlace, offsetOfPlace, placeAtOffset } from "../rules/prompter";
 
-/** How long after the last sign of a hand, or of new layout, its scroll events may still come. */
+/** How long after the last sign of a hand, or of a reflow, its scroll events may still come. */
 const SETTLE_MS = 300;
 /** Scroll views round their offset to pixels. */
 const ROUNDING = 2;
 /** After a longer stall the text carries on from where it stood, and does not leap. */
 const LONGEST_FRAME_MS = 250;
 
-const createMotion = () => ({
-    heights: [],
+const createMotion = (paragraphCount) => ({
+    heights: Array(paragraphCount).fill(0),
     place: 0,
     sentOffset: 0,
     seenOffset: 0,
     holds: new Set(),
     handUntil: 0,
-    layoutUntil: 0,
+    reflowUntil: 0,
     realignFrame: null,
 });
 
@@ -26,7 +26,7 @@ const createMotion = () => ({
 export const usePrompterScroll = ({ paragraphCount, count, speed, fontSize, isMoving }) => {
     const scrollRef = useRef(null);
     const motion = useRef(null);
-    motion.current ??= createMotion();
+    motion.current ??= createMotion(paragraphCount);
 
     const show = useCallback(() => {
         const { current } = motion;
@@ -34,19 +34,19 @@ export const usePrompterScroll = ({ paragraphCount, count, speed, fontSize, isMo
         scrollRef.current?.scrollTo({ y: current.sentOffset, animated: false });
     }, []);
 
+    // As measured text reflows, the view shifts by itself before any new height is reported.
     useLayoutEffect(() => {
         const { current } = motion;
-        current.heights = Array.from({ length: paragraphCount }, (_, i) => current.heights[i] ?? 0);
-        // The view shifts by itself as the text reflows, before any new height is reported.
-        current.layoutUntil = performance.now() + SETTLE_MS;
+        if (current.heights.some(Boolean)) current.reflowUntil = Infinity;
         return () => cancelAnimationFrame(current.realignFrame);
-    }, [fontSize, paragraphCount]);
+    }, [fontSize]);
 
     const onParagraphHeight = useCallback(
         (index, height) => {
             const { current } = motion;
+            const now = performance.now();
             current.heights[index] = height;
-            current.layoutUntil = performance.now() + SETTLE_MS;
+            if (now < current.reflowUntil) current.reflowUntil = now + SETTLE_MS;
             cancelAnimationFrame(current.realignFrame);
             current.realignFrame = requestAnimationFrame(show);
         },
@@ -86,7 +86,7 @@ export const usePrompterScroll = ({ paragraphCount, count, speed, fontSize, isMo
             // Our own scrolling is reported a little late. Anything else is a hand, wheel or key.
             const isEcho =
                 offset >= current.seenOffset - ROUNDING && offset <= current.sentOffset + ROUNDING;
-            const isOurs = now < current.layoutUntil || (isEcho && now >= current.handUntil);
+            const isOurs = now < current.reflowUntil || (isEcho && now >= current.handUntil);
             current.seenOffset = offset;
             if (isOurs && current.holds.size === 0) return;
             current.place = placeAtOffset(current.heights, offset);

@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { ScrollView } from "react-native";
 import { enterStudio, useRecorderStore } from "../../context/useRecorderStore";
 import { useRecord } from "../../hooks/useEpisode";
@@ -23,7 +24,7 @@ const Studio = ({ episodeId }) => {
     const teleprompter = useRef(null);
     if (isRehearsing && phase !== "idle") setIsRehearsing(false);
 
-    useEffect(() => enterStudio(episodeId), [episodeId]);
+    useFocusEffect(useCallback(() => enterStudio(episodeId), [episodeId]));
     useTakeGuard();
 
     return (
@@ -53,6 +54,7 @@ const Studio = ({ episodeId }) => {
         >
             {hasScript ? (
                 <Teleprompter
+                    key={paragraphs.length}
                     ref={teleprompter}
                     paragraphs={paragraphs}
                     isMoving={phase === "recording" || isRehearsing}

@@ -6,6 +6,7 @@ import {
     togglePlaying,
 } from "../../context/takeActions";
 import { usePlaybackStore } from "../../context/usePlaybackStore";
+import { showNotice } from "../../context/useRecorderStore";
 import { useStrings } from "../../hooks/useStrings";
 import { formatClock } from "../../rules/formatting";
 import AppText from "../ui/AppText";
@@ -15,7 +16,15 @@ const TakeRow = ({ take }) => {
     const { studio } = useStrings();
     const isPlaying = usePlaybackStore((state) => state.playingId === take.id);
     const action = (icon, label, act, tone) => (
-        <IconButton icon={icon} label={label(take.name)} tone={tone} onPress={() => act(take)} />
+        <IconButton
+            icon={icon}
+            label={label(take.name)}
+            tone={tone}
+            onPress={() => {
+                showNotice(null);
+                act(take);
+            }}
+        />
     );
 
     return (

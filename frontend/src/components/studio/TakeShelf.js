@@ -5,10 +5,13 @@ import { useStrings } from "../../hooks/useStrings";
 import RecorderNotice from "./RecorderNotice";
 import TakeRow from "./TakeRow";
 
+const selectNotice = ({ notice, hasUnsaved, phase }) =>
+    notice ?? (hasUnsaved && phase === "idle" ? "unsaved" : null);
+
 /** Under the script: what the recorder has to say and, between takes, the takes, newest first. */
 const TakeShelf = ({ episodeId }) => {
     const { studio } = useStrings();
-    const notice = useRecorderStore((state) => state.notice);
+    const notice = useRecorderStore(selectNotice);
     const isIdle = useRecorderStore((state) => state.phase === "idle");
     const takes = useRecord(episodeId, "recordings");
     if (!notice && !(isIdle && takes)) return null;

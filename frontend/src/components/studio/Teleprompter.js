@@ -1,5 +1,5 @@
 import { useImperativeHandle, useMemo, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSettingsStore } from "../../context/useSettingsStore";
 import { usePrompterScroll } from "../../hooks/usePrompterScroll";
 import { useStrings } from "../../hooks/useStrings";
@@ -7,8 +7,8 @@ import { spokenLength } from "../../rules/prompter";
 import Icon from "../ui/Icon";
 import Paragraph from "./Paragraph";
 
-/** How far below the top the host reads: near the camera, with the last line still in sight. */
-const READING_LINE = 48;
+/** The host reads this share of the window below the top: high up, with the last lines in sight. */
+const READING_LINE = 0.14;
 
 /** The script in large type, scrolling while `isMoving`. `ref.current.rewind()` starts it over. */
 const Teleprompter = ({ paragraphs, isMoving, ref }) => {
@@ -16,6 +16,7 @@ const Teleprompter = ({ paragraphs, isMoving, ref }) => {
     const fontSize = useSettingsStore((settings) => settings.fontSize);
     const speed = useSettingsStore((settings) => settings.scrollSpeed);
     const [height, setHeight] = useState(0);
+    const line = Math.round(useWindowDimensions().height * READING_LINE);
     const count = useMemo(() => spokenLength(paragraphs), [paragraphs]);
     const { scrollProps, onParagraphHeight, rewind } = usePrompterScroll({
         paragraphCount: paragraphs.length,
@@ -39,8 +40,8 @@ const Teleprompter = ({ paragraphs, isMoving, ref }) => {
                 contentContainerStyle={{
                     paddingLeft: 24,
                     paddingRight: 8,
-                    paddingTop: READING_LINE,
-                    paddingBottom: Math.max(0, height - READING_LINE),
+                    paddingTop: line,
+                    paddingBottom: Math.max(0, height - line),
                 }}
             >
                 {paragraphs.map((paragraph, index) => (
@@ -53,7 +54,7 @@ const Teleprompter = ({ paragraphs, isMoving, ref }) => {
                     />
                 ))}
             </ScrollView>
-            <View className="pointer-events-none absolute left-0" style={{ top: READING_LINE + 4 }}>
+            <View className="pointer-events-none absolute left-0" style={{ top: line + 4 }}>
                 <Icon name="caret-forward" tone="danger" />
             </View>
         </View>

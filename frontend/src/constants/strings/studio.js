@@ -19,7 +19,7 @@ export const zhHant = {
     resume: "繼續",
     stop: "停止",
     phases: {
-        idle: "尚未開錄",
+        idle: "可以開錄",
         starting: "準備中",
         recording: "錄音中",
         paused: "已暫停",
@@ -38,7 +38,6 @@ export const zhHant = {
     deleting: {
         title: (name) => `要刪除「${name}」嗎？`,
         message: "錄音檔會從手機移除，無法復原。",
-        confirmLabel: "刪除",
     },
     leaving: {
         title: "還在錄音，要離開嗎？",
@@ -115,7 +114,6 @@ export const en = {
     deleting: {
         title: (name) => `Delete “${name}”?`,
         message: "Its audio is removed from this phone. This can't be undone.",
-        confirmLabel: "Delete",
     },
     leaving: {
         title: "Leave in mid-take?",

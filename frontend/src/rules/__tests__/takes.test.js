@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describeSpace, nextTakeName, toFileName } from "../takes";
 
 const RUNS = { seed: 7, numRuns: 100 };

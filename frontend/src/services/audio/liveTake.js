@@ -65,10 +65,12 @@ export const startLiveTake = async (fileUri, { onChange, onMustStop }) => {
         const isRunning = await recorder.isRunning();
         if (state.isRunning && !isRunning) await halt(true);
         count();
-        if (state.elapsedMs >= MAX_TAKE_MS) return onMustStop("timeLimit");
-        if (countedTo - spaceCheckedAt < SPACE_POLL_MS) return;
-        spaceCheckedAt = countedTo;
-        if ((await freeBytes()) < RESERVED_BYTES) onMustStop("spaceRanOut");
+        if (state.elapsedMs >= MAX_TAKE_MS) {
+            onMustStop("timeLimit");
+        } else if (countedTo - spaceCheckedAt >= SPACE_POLL_MS) {
+            spaceCheckedAt = countedTo;
+            if ((await freeBytes()) < RESERVED_BYTES) onMustStop("spaceRanOut");
+        }
     };
 
     const poll = async () => {

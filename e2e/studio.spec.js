@@ -1,0 +1,229 @@
+import { readFile } from "node:fs/promises";
+import { expect, test } from "./support/fixtures.js";
+
+const SAVED_AT = "2026-03-14T12:00:00.000Z";
+const TITLE = "我在最低點全賣了";
+const lineOf = (number) =>
+    `第${number}段，那天我躲在公司廁所，把手上的股票全部賣掉。〔你的例子：賠了多少〕`;
+
+/** Stores an episode with a script of 60 numbered paragraphs, and opens its Studio. */
+const openStudio = async (page) => {
+    const body = Array.from({ length: 60 }, (_, index) => lineOf(index + 1)).join("\n");
+    const records = {
+        episode: { id: "e1", title: TITLE, createdAt: SAVED_AT, updatedAt: SAVED_AT },
+        script: { sections: [{ id: "s1", heading: "開場", body, charCount: 1800 }], attempts: 1 },
+    };
+    await page.goto("/");
+    await page.evaluate((entries) => {
+        for (const [kind, data] of entries) {
+            localStorage.setItem(`youliao/${kind}/e1`, JSON.stringify({ format: 1, data }));
+        }
+    }, Object.entries(records));
+    await page.goto("/studio?id=e1");
+};
+
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+const takes = (page) => page.getByRole("list", { name: "錄音檔" }).getByRole("listitem");
+const prompter = (page) => page.getByRole("region", { name: "提詞機" });
+const offsetOf = (page) => prompter(page).evaluate((view) => view.scrollTop);
+
+const untilSecond = (page, second) =>
+    page.waitForFunction(
+        (clock) => document.querySelector("[role=timer]").textContent >= clock,
+        `00:${String(second).padStart(2, "0")}`,
+    );
+
+const recordTake = async (page, seconds) => {
+    const before = await takes(page).count();
+    await button(page, "錄音").click();
+    await untilSecond(page, seconds);
+    await button(page, "停止").click();
+    await expect(takes(page)).toHaveCount(before + 1);
+};
+
+/** Copies the first take out, as a host would, and decodes the file. */
+const decodeFirstTake = async (page) => {
+    const [download] = await Promise.all([
+        page.waitForEvent("download"),
+        button(page, "把「錄音 1」複製到資料夾").click(),
+    ]);
+    const sound = await page.evaluate(
+        async (base64) => {
+            const bytes = Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
+            const audio = await new OfflineAudioContext(1, 1, 44_100).decodeAudioData(bytes.buffer);
+            const isAudible = audio.getChannelData(0).some((sample) => Math.abs(sample) > 0.01);
+            return { seconds: audio.duration, channels: audio.numberOfChannels, isAudible };
+        },
+        await readFile(await download.path(), "base64"),
+    );
+    return { ...sound, fileName: download.suggestedFilename() };
+};
+
+const storedAudio = (page) =>
+    page.evaluate(async () => {
+        const done = (request) => new Promise((resolve) => (request.onsuccess = resolve));
+        const database = (await done(indexedDB.open("youliao-takes"))).target.result;
+        const chunks = database.transaction("chunks").objectStore("chunks");
+        const keys = (await done(chunks.getAllKeys())).target.result;
+        database.close();
+        return [...new Set(keys.map(([fileUri]) => fileUri))];
+    });
+
+test("acceptance 7: 10 s with a pause give one take of that length, which plays after a reload", async ({
+    page,
+    context,
+}) => {
+    await openStudio(page);
+    await expect(prompter(page)).toBeVisible();
+    await context.setOffline(true);
+    await button(page, "錄音").click();
+    await untilSecond(page, 6);
+    await button(page, "暫停").click();
+    await expect(page.getByText("已暫停")).toBeVisible();
+    await page.waitForTimeout(4000);
+    await button(page, "繼續").click();
+    await untilSecond(page, 10);
+    await button(page, "停止").click();
+    await expect(takes(page)).toHaveCount(1);
+
+    await context.setOffline(false);
+    await page.reload();
+    await expect(takes(page)).toHaveCount(1);
+    const sound = await decodeFirstTake(page);
+    expect(sound).toMatchObject({ channels: 1, isAudible: true, fileName: `錄音 1 ${TITLE}.webm` });
+    expect(sound.seconds).toBeGreaterThan(9);
+    expect(sound.seconds).toBeLessThan(13);
+    const listed = Number((await takes(page).innerText()).match(/00:(\d\d)/)[1]);
+    expect(Math.abs(listed + 0.5 - sound.seconds)).toBeLessThan(1);
+
+    await page.evaluate(() => {
+        const { play } = HTMLMediaElement.prototype;
+        HTMLMediaElement.prototype.play = function () {
+            window.player = this;
+            return play.call(this);
+        };
+    });
+    await button(page, "播放「錄音 1」").click();
+    await expect(button(page, "停止播放「錄音 1」")).toBeVisible();
+    await page.waitForFunction(() => window.player?.ended && window.player.currentTime > 9);
+    await expect(button(page, "播放「錄音 1」")).toBeVisible();
+});
+
+test("a reload in mid-take keeps what had been recorded", async ({ page }) => {
+    page.on("dialog", (dialog) => dialog.accept());
+    await openStudio(page);
+    await button(page, "錄音").click();
+    await untilSecond(page, 4);
+    await page.reload();
+
+    await expect(takes(page)).toHaveCount(1);
+    expect((await decodeFirstTake(page)).seconds).toBeGreaterThan(2);
+});
+
+test.describe("with the microphone refused", () => {
+    test.use({ permissions: [] });
+
+    test("acceptance 8: Record explains, offers the settings and makes no take", async ({
+        page,
+    }) => {
+        await openStudio(page);
+        await button(page, "錄音").click();
+
+        await expect(page.getByRole("alert")).toContainText("錄音需要麥克風權限");
+        await expect(takes(page)).toHaveCount(0);
+        expect(await storedAudio(page)).toEqual([]);
+        await button(page, "開啟系統設定").click();
+        await expect(page.getByRole("dialog")).toContainText("網站設定");
+    });
+});
+
+test("acceptance 10: deleting an episode with 2 recordings removes it and both files", async ({
+    page,
+}) => {
+    await openStudio(page);
+    await recordTake(page, 1);
+    await recordTake(page, 2);
+    expect(await storedAudio(page)).toHaveLength(2);
+
+    await button(page, "返回").click();
+    const card = page.getByRole("button", { name: new RegExp(`^${TITLE}.*已錄音`) });
+    await card.dragTo(card, {
+        sourcePosition: { x: 300, y: 30 },
+        targetPosition: { x: 120, y: 30 },
+        steps: 12,
+        force: true,
+    });
+    await button(page, `刪除「${TITLE}」`).click();
+    await button(page.getByRole("dialog"), "刪除").click();
+
+    await expect(page.getByText("還沒有集數")).toBeVisible();
+    await expect.poll(() => storedAudio(page)).toEqual([]);
+    await page.reload();
+    await expect(page.getByText("還沒有集數")).toBeVisible();
+});
+
+test("the browser's Back in mid-take asks, and saves the take", async ({ page }) => {
+    await openStudio(page);
+    await button(page, "返回").click();
+    await page.getByRole("button", { name: new RegExp(`^${TITLE}`) }).click();
+    await page.getByRole("button", { name: /^錄音/ }).first().click();
+    await button(page, "錄音").click();
+    await untilSecond(page, 2);
+    await page.goBack();
+    await button(page, "儲存離開").click();
+
+    await expect(page.getByRole("timer")).toHaveCount(0);
+    await expect(page).toHaveURL(/\/episode\?id=e1/);
+    await page.goto("/studio?id=e1");
+    await expect(takes(page)).toHaveCount(1);
+});
+
+test("a drag wins over auto-scroll, which goes on from there", async ({ page, context }) => {
+    await openStudio(page);
+    await button(page, "錄音").click();
+    await expect.poll(() => offsetOf(page)).toBeGreaterThan(10);
+
+    const browser = await context.newCDPSession(page);
+    await browser.send("Emulation.setTouchEmulationEnabled", { enabled: true });
+    const touch = (type, y) =>
+        browser.send("Input.dispatchTouchEvent", { type, touchPoints: y ? [{ x: 200, y }] : [] });
+    await touch("touchStart", 600);
+    for (let y = 580; y >= 150; y -= 20) await touch("touchMove", y);
+    await page.waitForTimeout(500);
+    const held = await offsetOf(page);
+    expect(held).toBeGreaterThan(400);
+    await page.waitForTimeout(1000);
+    expect(await offsetOf(page)).toBe(held);
+
+    await touch("touchEnd");
+    expect(await offsetOf(page)).toBeGreaterThanOrEqual(held);
+    await expect.poll(() => offsetOf(page)).toBeGreaterThan(held + 20);
+
+    await page.mouse.move(200, 300);
+    await page.mouse.wheel(0, -400);
+    await expect.poll(() => offsetOf(page)).toBeLessThan(held - 100);
+});
+
+test("the same words stay on the reading line as the font size changes, and the size is kept", async ({
+    page,
+}) => {
+    await openStudio(page);
+    const topOf = async (text) => (await page.getByText(text).boundingBox()).y;
+    const readingLine = await topOf("開場");
+    const distanceToLine = async () => (await topOf(/^第55段/)) - readingLine;
+    await prompter(page).hover();
+    await page.mouse.wheel(0, await distanceToLine());
+    await expect.poll(async () => Math.abs(await distanceToLine())).toBeLessThan(3);
+
+    for (const [name, steps, size] of [
+        ["放大字級", 4, 48],
+        ["縮小字級", 6, 24],
+    ]) {
+        for (let step = 0; step < steps; step += 1) await button(page, name).click();
+        await expect(page.getByText(/^第55段/)).toHaveCSS("font-size", `${size}px`);
+        await expect(button(page, name)).toBeDisabled();
+        await expect.poll(async () => Math.abs(await distanceToLine())).toBeLessThan(size);
+    }
+    await page.reload();
+    await expect(page.getByText("字級 24")).toBeVisible();
+});
