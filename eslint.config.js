@@ -32,13 +32,13 @@ export default defineConfig([
     globalIgnores(["**/dist", "**/.expo", "**/.cache", "frontend/android", "frontend/ios"]),
     js.configs.recommended,
     { files: ["frontend/**"], extends: [expo] },
+    { ignores: ["frontend/**"], plugins: { import: importPlugin } },
     {
         ignores: ["frontend/app/**", "frontend/src/**", "contract/src/**"],
         languageOptions: { globals: globals.node },
     },
     { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
     {
-        plugins: { import: importPlugin },
         rules: {
             "import/no-cycle": ["error", { ignoreExternal: true }],
             "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones }],
