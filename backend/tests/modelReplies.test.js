@@ -59,7 +59,7 @@ for (const [name, path, reply, code] of [
     [
         "an outline with no claim",
         "/outline",
-        JSON.stringify({ ...sampleOutline(), claim: " " }),
+        JSON.stringify({ ...sampleOutline(), claim: "…" }),
         "model_wrong_shape",
     ],
     [

@@ -1,4 +1,4 @@
-import { LIMITS, MODES, outlineSchema } from "@youliao/contract";
+import { countSpoken, LIMITS, MODES, outlineSchema } from "@youliao/contract";
 import { z } from "zod";
 import { renderPrompt } from "../prompts/index.js";
 import { requireChinese } from "./model/ask.js";
@@ -54,7 +54,8 @@ export const writeOutline = async ({ mode }, { ask, brief, signal }) => {
         signal,
     });
 
-    const clean = (text) => tidy(text, brief.toTraditional);
+    // Weak models copy the "…" of the prompt's sample, which is no line at all.
+    const clean = (text) => (countSpoken(text) > 0 ? tidy(text, brief.toTraditional) : "");
     const sections = reply.sections.map(({ heading, points }) => ({
         heading: clean(heading) || brief.toTraditional(heading),
         points: points.map(clean).filter(Boolean),
