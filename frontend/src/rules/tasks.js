@@ -13,7 +13,7 @@ const sectionRequest = (work, { sectionId }) => {
     const index = script.sections.findIndex(({ id }) => id === sectionId);
     return {
         ...briefOf(work),
-        outline: outline ? outlineContent(outline) : script.outline,
+        outline: outline ?? script.outline,
         script,
         index,
         feedback: standingPassages(script.sections[index]).map((passage) => ({
@@ -37,10 +37,7 @@ export const TASKS = {
     script: {
         group: "script",
         call: "script",
-        request: (work) => ({
-            ...briefOf(work),
-            outline: work.outline ? outlineContent(work.outline) : undefined,
-        }),
+        request: (work) => ({ ...briefOf(work), outline: work.outline }),
         replacesEdits: ({ script }) => script?.sections.some(({ isEdited }) => isEdited),
     },
     check: {
@@ -83,5 +80,7 @@ const problemOf = ({ path, params, code, maximum, minimum }) => {
 export const prepareRequest = (task, work) => {
     const { call, request } = TASKS[task.kind];
     const { data, error } = CALLS[call].request.safeParse(request(work, task));
-    return error ? { problem: problemOf(error.issues[0]) } : { request: data };
+    if (error) return { problem: problemOf(error.issues[0]) };
+    // Empty points go only now, so that a problem numbers points as the host sees them.
+    return { request: data.outline ? { ...data, outline: outlineContent(data.outline) } : data };
 };

@@ -3,6 +3,7 @@ import "./mocks/audio/setup";
 import { disk } from "./mocks/disk";
 import { wipeMemory } from "./mocks/memory";
 import { network } from "./mocks/network";
+import { relay } from "./mocks/relay";
 
 process.env.EXPO_PUBLIC_RELAY_URL = "https://relay.test";
 
@@ -26,4 +27,5 @@ beforeEach(() => {
     disk.rows.clear();
     disk.revive();
     network.isConnected = true;
+    relay.reset();
 });

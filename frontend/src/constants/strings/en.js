@@ -242,7 +242,7 @@ export const en = {
             `You edited the ${name.toLowerCase()}, and regenerating replaces it. You can restore the previous version afterwards.`,
         mayLeave: "It carries on if you go to another screen.",
         progress: "Progress",
-        steps: { script: "Write", check: "Check", rewrite: "Rewrite?", recheck: "Recheck" },
+        steps: { script: "Write", check: "Check", rewrite: "Rewrite", recheck: "Recheck" },
         doing: {
             outline: "Planning the outline…",
             script: "Writing the script…",

@@ -66,7 +66,7 @@ export const zhHant = {
     },
     library: {
         emptyTitle: "還沒有集數",
-        emptyMessage: "把你的經歷，寫成只有你能講的一集。",
+        emptyMessage: "寫一集只有你能講的節目。",
         newEpisode: "新增集數",
         unreadable: "讀不出標題的集數",
         delete: (title) => `刪除「${title}」`,
@@ -204,7 +204,7 @@ export const zhHant = {
         trimmed: "精簡好了",
         beforeRecording: "開錄之前",
         itemsLeft: (count) => `還有 ${count} 項`,
-        looseEnds: { placeholder: "等你補上", number: "素材裡沒有這個數字" },
+        looseEnds: { placeholder: "等你補上", number: "素材裡沒有" },
         numberIsRight: "沒錯",
         showAll: "顯示全部",
         showFewer: "收合",
@@ -231,7 +231,7 @@ export const zhHant = {
         replaceMessage: (name) => `你改過${name}，重新產生會取代它。之後可以還原上一個版本。`,
         mayLeave: "可以先去別的畫面，不會中斷。",
         progress: "產生進度",
-        steps: { script: "寫稿", check: "檢查", rewrite: "必要時改寫", recheck: "複查" },
+        steps: { script: "寫稿", check: "檢查", rewrite: "改寫", recheck: "複查" },
         doing: {
             outline: "正在規劃大綱…",
             script: "正在寫講稿…",
@@ -281,7 +281,7 @@ export const zhHant = {
         usedUp: (count) =>
             `本月 ${count} 次免費額度用完了，下個月 1 日會補滿。編輯和錄音不受影響。`,
         freeTier: (count) =>
-            `免費版每月可以產生 ${count} 次。付費版的大綱、講稿和節目筆記都不限次數。`,
+            `免費版每月可以產生 ${count} 次。付費後，大綱、講稿和節目筆記都可以盡情產生。`,
         buy: "購買",
         restore: "回復購買項目",
         restored: "已回復付費版。",

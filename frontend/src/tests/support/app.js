@@ -59,3 +59,12 @@ export const type = async (label, text) => {
     fireEvent.changeText(screen.getByLabelText(label), text);
     await settle();
 };
+
+/** Does something outside the app, such as answering a held request, and lets the app react. */
+export const meanwhile = async (action) => {
+    await act(async () => action());
+    await settle();
+};
+
+/** Long enough for an autosave, and for the one automatic retry. */
+export const waitASecond = () => settle(1000);

@@ -1,4 +1,5 @@
 import { countSpoken } from "@youliao/contract";
+import { freshQuota } from "../../rules/allowance";
 import { disk } from "../mocks/disk";
 
 const SAVED_AT = "2026-03-14T12:00:00.000Z";
@@ -47,6 +48,7 @@ export const scriptOf = (
     })),
     blandStatus: "passed",
     attempts: 1,
+    outline: OUTLINE,
     generatedAt: SAVED_AT,
 });
 
@@ -63,3 +65,13 @@ export const seedEpisode = ({
     );
     return id;
 };
+
+/** Stores a free-tier Quota record with this many generations used in the current month. */
+export const seedQuota = (generationsUsed) =>
+    disk.store("quota", { ...freshQuota(new Date()), generationsUsed });
+
+export const generationsUsed = () => disk.record("quota")?.generationsUsed ?? 0;
+
+/** The text of each section of the stored script. */
+export const storedBodies = (id = "e1") =>
+    disk.record(`script/${id}`)?.sections.map(({ body }) => body);

@@ -1,0 +1,134 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+import { disk } from "../mocks/disk";
+import { relay } from "../mocks/relay";
+import {
+    button,
+    choose,
+    meanwhile,
+    openApp,
+    relaunch,
+    tap,
+    tapInDialog,
+    type,
+    waitASecond,
+    zh,
+} from "../support/app";
+import { BACKGROUND, seedEpisode } from "../support/seeds";
+
+const { mustCover, experience } = zh.background;
+const heads = () => [...disk.rows.keys()].filter((key) => key.includes("/episode/"));
+
+test("a blank title is refused beside its field, and what was typed stays", async () => {
+    await openApp("/new-episode");
+    await type(zh.groups.episode, " \u3000");
+    await type(experience.label, "滷了23鍋");
+    await tap(zh.common.save);
+    expect(screen.getByText(zh.background.titleRequired)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("滷了23鍋")).toBeOnTheScreen();
+    expect(heads()).toEqual([]);
+});
+
+test("every field reaches the relay as typed, and no id does", async () => {
+    const typed = {
+        audience: "ㄊㄞˊㄨㄢ的上班族",
+        stance: "先留錢",
+        experience: "21:03 阿明\r\n賠了８７０００😭\r\n21:04 我\r\n[貼圖]",
+        avoid: "明牌",
+        hostPersona: "愛自嘲",
+    };
+    await openApp("/new-episode");
+    await type(zh.groups.episode, "全賣了");
+    for (const [name, text] of Object.entries(typed)) await type(zh.background[name].label, text);
+    await tap(mustCover.add);
+    await type(mustCover.item(1), "預備金");
+    await choose(zh.background.minutes(20));
+    await choose(zh.modes.breadth);
+    await tap(zh.outline.generate);
+
+    expect(screen).toHavePathname("/outline");
+    expect(relay.last("/outline").body).toEqual({
+        title: "全賣了",
+        background: { ...typed, mustCover: ["預備金"], targetMinutes: 20 },
+        mode: "breadth",
+    });
+    expect(Object.keys(relay.last("/outline").headers).sort()).toEqual(["Accept", "Content-Type"]);
+    expect(screen.getByText(zh.outline.modeSources.user)).toBeOnTheScreen();
+});
+
+test("a form left unsaved is there on coming back, even after a force-quit", async () => {
+    await openApp();
+    await tap(zh.library.newEpisode);
+    await type(experience.label, "還沒想到標題");
+    await tap(zh.common.back);
+    await relaunch();
+    await tap(zh.library.newEpisode);
+    expect(screen.getByDisplayValue("還沒想到標題")).toBeOnTheScreen();
+
+    await tap(zh.background.clear);
+    await tapInDialog(zh.background.clearQuestion.confirmLabel);
+    await waitASecond();
+    expect(screen.queryByDisplayValue("還沒想到標題")).toBeNull();
+    expect(disk.record("newEpisode")).toBeUndefined();
+});
+
+test("a double tap on Save makes one episode", async () => {
+    await openApp("/new-episode");
+    await type(zh.groups.episode, "只要一集");
+    const save = button(zh.common.save);
+    await meanwhile(() => [save, save].forEach((target) => fireEvent.press(target)));
+    expect(heads()).toHaveLength(1);
+});
+
+test("text over a limit is saved whole, and only generating waits for it", async () => {
+    const long = "😭".repeat(2003);
+    seedEpisode();
+    await openApp("/background?id=e1");
+    await type(experience.label, long);
+    await waitASecond();
+    expect(screen.getByText("2,003 / 2,000")).toBeOnTheScreen();
+    expect(screen.getByText(zh.common.overLimit(3))).toBeOnTheScreen();
+    expect(disk.record("background/e1").experience).toBe(long);
+
+    await tap(zh.outline.generate);
+    expect(screen.getByText("背景的「親身經驗與素材」超過 2,000 字，請先精簡。")).toBeOnTheScreen();
+    expect(relay.to("/outline")).toEqual([]);
+
+    await tapInDialog(zh.common.ok);
+    await type(experience.label, "😭".repeat(2000));
+    await tap(zh.outline.generate);
+    expect(relay.to("/outline")).toHaveLength(1);
+});
+
+test("must-cover points can be moved and removed, and stop at ten", async () => {
+    const points = [..."一二三四五六七八九十"];
+    seedEpisode({ background: { ...BACKGROUND, mustCover: points } });
+    await openApp("/background?id=e1");
+    expect(button(mustCover.full(10))).toBeDisabled();
+
+    await tap(zh.list.moveDown(mustCover.item(1)));
+    await tap(zh.list.remove(mustCover.item(3)));
+    await waitASecond();
+    expect(disk.record("background/e1").mustCover).toEqual([..."二一四五六七八九十"]);
+    expect(screen.getByLabelText(mustCover.item(1))).toHaveDisplayValue("二");
+    expect(button(mustCover.add)).toBeEnabled();
+});
+
+test("a saved episode keeps its title while the field is blank", async () => {
+    seedEpisode({ title: "原本的標題" });
+    await openApp("/background?id=e1");
+    await type(zh.groups.episode, "原");
+    await type(zh.groups.episode, "");
+    await waitASecond();
+    expect(disk.record("episode/e1").title).toBe("原本的標題");
+});
+
+test("typing hands no text back to the field, so Zhuyin composition is not broken", async () => {
+    seedEpisode();
+    await openApp("/background?id=e1");
+    const field = screen.getByLabelText(experience.label);
+    await type(experience.label, "ㄨㄛˇ");
+    expect(screen.getByLabelText(experience.label)).toBe(field);
+    expect(field.props.defaultValue).toBe(BACKGROUND.experience);
+    expect(field.props.value).toBeUndefined();
+    expect(field.props.maxLength).toBeUndefined();
+});
