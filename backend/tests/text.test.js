@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import fc from "fast-check";
-import { avoidedTerms } from "../app/services/text/avoid.js";
+import { avoidedTerms, findAvoided } from "../app/services/text/avoid.js";
 import { createQuoteFinder } from "../app/services/text/matching.js";
 import { splitSentences } from "../app/services/text/sentences.js";
 import { createTidier, tidy } from "../app/services/text/tidy.js";
@@ -85,6 +85,11 @@ describe("tidying", () => {
         assert.equal(tidy(reply, convert), "這是重點。真的。\n\n再來是第二件事。");
     });
 
+    test("list numbers, section labels and delivery cues go, and a decimal stays", () => {
+        const reply = "【第一段：開場】\n1.先量。*嘆氣*（壓低聲音）**音樂**很吵。\n3.5小時就夠。";
+        assert.equal(tidy(reply, convert), "先量。音樂很吵。\n3.5小時就夠。");
+    });
+
     test("placeholders, real asides and sums stay", () => {
         const text =
             "手機收進鍋子（沒開火）。她笑了（我笑不出來）。〔你的例子：那天幾點？誰在場？〕3*4是12。";
@@ -137,6 +142,11 @@ describe("quotes", () => {
 });
 
 describe("the avoid field", () => {
+    test("a term is found in any script or case, but not across a pause", () => {
+        const found = findAvoided(["政治", "充电宝", "iphone"], "做行政，治療靠充電寶和 iPhone。");
+        assert.deepEqual(found, ["充電寶", "iPhone"]);
+    });
+
     for (const [avoid, terms] of [
         ["不要報明牌 0050跟台積電都別提. 不要講財富自由 聽了很煩", ["0050", "台積電", "財富自由"]],
         [
@@ -147,7 +157,7 @@ describe("the avoid field", () => {
         ["不要用「視頻」，要用「影片」", ["視頻"]],
         ["政治、宗教", ["政治", "宗教"]],
         ["不要講太快，不要說教，別忘了提「預備金」", []],
-        ["前公司跟主管都不要指名", []],
+        ["前公司跟主管都不要指名 品牌都不用提", []],
         ["", []],
     ]) {
         test(`${JSON.stringify(avoid)} rules out ${terms.length} terms`, () =>

@@ -2,8 +2,7 @@ import { countTyped, LIMITS, splitPlaceholders } from "@youliao/contract";
 import { RelayError } from "../errors.js";
 import { renderPrompt } from "../prompts/index.js";
 import { requireChinese } from "./model/ask.js";
-import { avoidedTerms } from "./text/avoid.js";
-import { createQuoteFinder } from "./text/matching.js";
+import { avoidedTerms, findAvoided } from "./text/avoid.js";
 import { splitSentences } from "./text/sentences.js";
 import { tidy } from "./text/tidy.js";
 
@@ -18,7 +17,7 @@ const keepPublishable = (notes, script, brief) => {
     const avoided = avoidedTerms(brief.avoid);
     const isPublishable = (sentence) =>
         (sentence.match(LINK) ?? []).every((link) => source.includes(link)) &&
-        !avoided.some(createQuoteFinder(sentence)) &&
+        findAvoided(avoided, sentence).length === 0 &&
         !splitPlaceholders(sentence).some(({ isPlaceholder }) => isPlaceholder);
     const keepIfSourced = (stamp) => (source.includes(stamp.match(/[\d:]+/)[0]) ? stamp : "");
     return splitSentences(notes).filter(isPublishable).join("").replace(TIMESTAMP, keepIfSourced);

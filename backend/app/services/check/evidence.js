@@ -1,5 +1,5 @@
 import { countSpoken, splitPlaceholders } from "@youliao/contract";
-import { avoidedTerms } from "../text/avoid.js";
+import { avoidedTerms, findAvoided } from "../text/avoid.js";
 import { createQuoteFinder, gramsOf, shareOf } from "../text/matching.js";
 import { splitSentences } from "../text/sentences.js";
 
@@ -58,7 +58,7 @@ export const gatherEvidence = (script, brief) => {
         const evidence = {
             sentences: sentences.filter(Boolean),
             findSpoken,
-            avoided: avoided.map(findSpoken).filter(Boolean),
+            avoided: findAvoided(avoided, spoken),
             cliches: [...new Set(spoken.match(CLICHE))],
             authorities: sentences.filter(borrowsAuthority),
             retold: sentences.find(isRetold),

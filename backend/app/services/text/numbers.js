@@ -85,22 +85,21 @@ export const findNumbers = (text) => {
     });
 };
 
-/** 八萬多 may stand for anything from 80,000 up to 90,000. */
-const covers = ({ value, isRough }, given) => {
-    if (!isRough) return given === value;
-    const step = 10 ** String(value).match(/0*$/)[0].length;
-    return given >= value && given < value + step;
-};
+/** What a rough figure may be: 87,300 is 八萬七千多 and 八萬多. */
+const roundedDown = (value) =>
+    Array.from(String(Math.floor(value)), (_, places) => value - (value % 10 ** places));
 
 /** Makes a function that lists a text's numbers that the host never gave, small counts aside. */
 export const createNumberCheck = (hostText) => {
     const clockHours = Array.from(toHalfWidth(hostText).matchAll(/(\d\d)[:：]\d\d/g));
-    const given = [
+    const exact = new Set([
         ...findNumbers(hostText).map(({ value }) => value),
         ...clockHours.map(([, hour]) => hour % 12 || 12),
-    ];
+    ]);
+    const rough = new Set([...exact, ...[...exact].flatMap(roundedDown)]);
     return (text) =>
         findNumbers(text).filter(
-            (number) => !number.isSmallCount && !given.some((value) => covers(number, value)),
+            ({ value, isRough, isSmallCount }) =>
+                !isSmallCount && !(isRough ? rough : exact).has(value),
         );
 };
