@@ -38,7 +38,9 @@ export const addOutlineSection = (episodeId) =>
     ]);
 
 export const typeInSection = (episodeId, sectionId, body) =>
-    changeRecord(episodeId, "script", (script) => withTypedBody(script, sectionId, body));
+    changeRecord(episodeId, "script", (script) => withTypedBody(script, sectionId, body), {
+        isKeystroke: true,
+    });
 
 const annotate = (episodeId, sectionId, change) =>
     changeRecord(episodeId, "script", (script) => changeSection(script, sectionId, change));

@@ -8,15 +8,10 @@ import { getEpisode, touchEpisode } from "./useLibraryStore";
 
 /**
  * The record groups of the episodes that have been opened, as `state[episodeId][group]`. Read
- * them through the selectors below.
+ * them with `getRecord` or `useRecord`. `state[episodeId].isKeystroke` marks a change that an input
+ * shows already.
  */
 export const useRecordsStore = create(() => ({}));
-
-/** A group's data, or null when it is absent, unreadable or not loaded. */
-export const selectRecord = (episodeId, group) => (state) => {
-    const data = state[episodeId]?.[group];
-    return data && data !== UNREADABLE ? data : null;
-};
 
 export const selectIsUnreadable = (episodeId, group) => (state) =>
     state[episodeId]?.[group] === UNREADABLE;
@@ -24,10 +19,13 @@ export const selectIsUnreadable = (episodeId, group) => (state) =>
 export const selectIsLoaded = (episodeId) => (state) =>
     GROUPS.every((group) => state[episodeId]?.[group] !== undefined);
 
-export const getRecord = (episodeId, group) =>
-    selectRecord(episodeId, group)(useRecordsStore.getState());
-
 const inMemory = (episodeId, group) => useRecordsStore.getState()[episodeId]?.[group];
+
+/** A group's data, or null when it is absent, unreadable or not loaded. */
+export const getRecord = (episodeId, group) => {
+    const data = inMemory(episodeId, group);
+    return data && data !== UNREADABLE ? data : null;
+};
 
 /** The head notes which generation its script holds, so the allowance needs no script read. */
 const noteHeldGeneration = (episodeId) => {
@@ -37,8 +35,10 @@ const noteHeldGeneration = (episodeId) => {
     }
 };
 
-const remember = (episodeId, group, data) => {
-    useRecordsStore.setState((state) => ({ [episodeId]: { ...state[episodeId], [group]: data } }));
+const remember = (episodeId, group, data, isKeystroke = false) => {
+    useRecordsStore.setState((state) => ({
+        [episodeId]: { ...state[episodeId], [group]: data, isKeystroke },
+    }));
     if (group === "script") noteHeldGeneration(episodeId);
 };
 
@@ -54,9 +54,9 @@ export const loadRecords = (episodeId, groups = GROUPS) =>
         }),
     );
 
-const put = (episodeId, group, data) => {
+const put = (episodeId, group, data, isKeystroke) => {
     queueWrite(keyOf(group, episodeId), data);
-    remember(episodeId, group, data);
+    remember(episodeId, group, data, isKeystroke);
     const { groups } = getEpisode(episodeId);
     const others = groups.filter((name) => name !== group);
     const isSame = groups.includes(group) === (data !== null);
@@ -69,10 +69,10 @@ const put = (episodeId, group, data) => {
  *
  * @returns {boolean} Whether the change was made.
  */
-export const changeRecord = (episodeId, group, change) => {
+export const changeRecord = (episodeId, group, change, { isKeystroke } = {}) => {
     const current = inMemory(episodeId, group);
     if (!getEpisode(episodeId) || current === undefined || current === UNREADABLE) return false;
-    put(episodeId, group, change(current));
+    put(episodeId, group, change(current), isKeystroke);
     return true;
 };
 

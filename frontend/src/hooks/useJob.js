@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { Keyboard } from "react-native";
 import { requestGeneration } from "../context/generation";
 import { setAwaitingPurchase, useJobsStore } from "../context/useJobsStore";
 import { TASKS } from "../rules/tasks";
@@ -18,6 +19,7 @@ export const groupOf = ({ task }) => TASKS[task.kind].group;
  * starts also leads to the screen where its result will be.
  */
 export const generate = async ({ opensResult, ...task }) => {
+    Keyboard.dismiss();
     const outcome = await requestGeneration(task);
     if (outcome === "paywall") {
         setAwaitingPurchase({ ...task, opensResult });

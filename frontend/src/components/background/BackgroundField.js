@@ -3,7 +3,7 @@ import { useStrings } from "../../hooks/useStrings";
 import TextField from "../ui/TextField";
 
 /** One of the background's text fields, by its `name` in the record. */
-const BackgroundField = ({ name, background, onChange }) => {
+const BackgroundField = ({ name, background, look, onChange }) => {
     const { label, hint, example } = useStrings().background[name];
     return (
         <TextField
@@ -11,7 +11,7 @@ const BackgroundField = ({ name, background, onChange }) => {
             hint={hint}
             placeholder={example}
             multiline
-            look={name === "experience" ? "tall" : "box"}
+            look={look}
             value={background[name]}
             max={LIMITS.field}
             onChangeText={(text) => onChange({ [name]: text })}

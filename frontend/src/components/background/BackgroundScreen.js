@@ -45,8 +45,8 @@ const BackgroundScreen = ({
         titleInput.current?.focus();
     };
 
-    const field = (name) => (
-        <BackgroundField name={name} background={background} onChange={onChange} />
+    const field = (name, look) => (
+        <BackgroundField name={name} look={look} background={background} onChange={onChange} />
     );
 
     const footer = (
@@ -86,7 +86,7 @@ const BackgroundScreen = ({
                 </AppText>
                 {field("audience")}
                 {field("stance")}
-                {field("experience")}
+                {field("experience", "tall")}
                 <MustCoverList
                     points={background.mustCover}
                     onChange={(mustCover) => onChange({ mustCover })}

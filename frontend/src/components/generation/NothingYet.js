@@ -1,11 +1,12 @@
-import { GROUP_SCREENS, openEpisodeScreen } from "../../hooks/navigation";
+import { router } from "expo-router";
+import { episodeRoute, GROUP_SCREENS } from "../../hooks/navigation";
 import { useRecord } from "../../hooks/useEpisode";
 import { groupOf, useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
+import { GROUP_ICONS } from "../groupIcons";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import GenerateButton from "./GenerateButton";
-import { GROUP_ICONS } from "../groupIcons";
 import WorkScreen from "./WorkScreen";
 
 /** The screen of work that has not been generated, leading to the `source` if that is missing too. */
@@ -20,7 +21,7 @@ const NothingYet = ({ episodeId, group, source }) => {
     ) : (
         <Button
             label={strings.work.startWith(strings.groups[source])}
-            onPress={() => openEpisodeScreen(GROUP_SCREENS[source], episodeId)}
+            onPress={() => router.replace(episodeRoute(GROUP_SCREENS[source], episodeId))}
         />
     );
 

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { askToDelete } from "../../context/deletion";
 import { addOutlineSection, editOutlineSections } from "../../context/edits";
 import { getRecord } from "../../context/useRecordsStore";
-import { useSectionIds } from "../../hooks/useSectionIds";
+import { useSectionIds } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";
 import { isFilled } from "../../rules/background";
 import { moveItem } from "../../rules/lists";

@@ -2,10 +2,9 @@ import { LIMITS } from "@youliao/contract";
 import { memo, useState } from "react";
 import { View } from "react-native";
 import { editOutlineSection } from "../../context/edits";
-import { useRecord } from "../../hooks/useEpisode";
+import { useSection } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";
 import { removeAt, replaceAt } from "../../rules/lists";
-import { findSection } from "../../rules/script";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import TextField from "../ui/TextField";
@@ -13,7 +12,7 @@ import TextField from "../ui/TextField";
 /** The heading and points of one section of the outline. */
 const SectionFields = ({ episodeId, sectionId, position }) => {
     const { list, outline: text } = useStrings();
-    const section = useRecord(episodeId, "outline", (outline) => findSection(outline, sectionId));
+    const section = useSection(episodeId, "outline", sectionId);
     const [addedAt, setAddedAt] = useState(null);
     if (!section) return null;
 

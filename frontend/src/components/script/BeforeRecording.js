@@ -34,7 +34,7 @@ const BeforeRecording = ({ episodeId, onShow }) => {
     const renderItem = ({ kind, text, at, index }) => {
         const section = () => getRecord(episodeId, "script").sections[at];
         const show = () => {
-            const { start } = looseEnds(section())[index];
+            const start = looseEnds(section())[index]?.start ?? 0;
             onShow(section().id, start, start + text.length);
         };
         return (

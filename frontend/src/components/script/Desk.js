@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { getRecord } from "../../context/useRecordsStore";
-import { useSectionIds } from "../../hooks/useSectionIds";
+import { useSectionIds } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";
 import { standingPassages } from "../../rules/review";
 import GenerateButton from "../generation/GenerateButton";

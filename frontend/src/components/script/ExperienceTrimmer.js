@@ -17,6 +17,7 @@ const ExperienceTrimmer = ({ episodeId, onDone }) => {
             <Notice tone="warning" message={review.experienceFull} />
             <BackgroundField
                 name="experience"
+                look="window"
                 background={background}
                 onChange={(changes) => changeBackground(episodeId, changes)}
             />

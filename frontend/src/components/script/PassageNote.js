@@ -14,7 +14,9 @@ const Answer = ({ passage: { question, answer = "", isAnswered }, onType, onAdd 
     if (isAnswered) {
         return (
             <View className="gap-1">
-                <AppText tone="soft">{answer}</AppText>
+                <AppText tone="soft" numberOfLines={3}>
+                    {answer}
+                </AppText>
                 <View className="flex-row items-center gap-1">
                     <Icon name="checkmark-circle" tone="success" size={16} />
                     <AppText variant="caption" tone="success" aria-live="polite" className="flex-1">

@@ -1,10 +1,11 @@
 import { countSpoken } from "@youliao/contract";
-import { memo, useCallback, useImperativeHandle, useRef } from "react";
+import { memo, useCallback, useEffect, useImperativeHandle, useRef } from "react";
 import { getRecord } from "../../context/useRecordsStore";
-import { useRecord } from "../../hooks/useEpisode";
 import { useJob } from "../../hooks/useJob";
+import { useSection } from "../../hooks/useSections";
 import { findSection } from "../../rules/script";
 import Card from "../ui/Card";
+import { usePage } from "../ui/ScrollingPage";
 import SectionEditor from "./SectionEditor";
 import SectionHeader from "./SectionHeader";
 import SectionReview from "./SectionReview";
@@ -17,10 +18,18 @@ const liveTextFor = ({ task, step, liveText }, section) => {
 
 /** One section at the desk. It enters `{select, openPassages}` in `handles` under its id. */
 const SectionCard = ({ episodeId, sectionId, handles }) => {
-    const section = useRecord(episodeId, "script", (script) => findSection(script, sectionId));
+    const section = useSection(episodeId, "script", sectionId);
     const liveText = useJob(episodeId, (job) => liveTextFor(job, section));
+    const isRegenerating = useJob(episodeId, ({ task }) => task.sectionId === sectionId);
+    const page = usePage();
+    const card = useRef(null);
     const editor = useRef(null);
     const review = useRef(null);
+
+    // The button is at the section's end, but the new text starts at its top.
+    useEffect(() => {
+        if (isRegenerating) page.reveal(card.current);
+    }, [isRegenerating, page]);
 
     const register = useCallback(
         (handle) => void handles.set(sectionId, handle),
@@ -47,7 +56,7 @@ const SectionCard = ({ episodeId, sectionId, handles }) => {
 
     if (!section) return null;
     return (
-        <Card className="gap-3">
+        <Card ref={card} collapsable={false} className="gap-3">
             <SectionHeader
                 position={section.order + 1}
                 heading={section.heading}
@@ -56,7 +65,7 @@ const SectionCard = ({ episodeId, sectionId, handles }) => {
             <SectionEditor
                 ref={editor}
                 episodeId={episodeId}
-                section={section}
+                sectionId={sectionId}
                 liveText={liveText}
             />
             <SectionReview

@@ -1,12 +1,13 @@
 import { useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
 import { typeInSection } from "../../context/edits";
+import { useSection } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";
 import { looseEnds, standingPassages } from "../../rules/review";
 import PlainInput from "../ui/PlainInput";
 import { usePage } from "../ui/ScrollingPage";
-import MarkedText from "./MarkedText";
 import LiveText from "./LiveText";
+import MarkedText from "./MarkedText";
 
 const hasMarks = (section) => looseEnds(section).length + standingPassages(section).length > 0;
 
@@ -15,8 +16,9 @@ const hasMarks = (section) => looseEnds(section).length + standingPassages(secti
  * it and lets taps through. While `liveText` is arriving that is shown instead, unless the host is
  * already typing here. The ref has `select(start, end)`.
  */
-const SectionEditor = ({ episodeId, section, liveText, ref }) => {
+const SectionEditor = ({ episodeId, sectionId, liveText, ref }) => {
     const { script } = useStrings();
+    const section = useSection(episodeId, "script", sectionId);
     const page = usePage();
     const frame = useRef(null);
     const input = useRef(null);
@@ -31,6 +33,7 @@ const SectionEditor = ({ episodeId, section, liveText, ref }) => {
         },
     }));
 
+    if (!section) return null;
     if (liveText !== undefined && !isTyping) return <LiveText text={liveText} />;
 
     return (
@@ -41,7 +44,7 @@ const SectionEditor = ({ episodeId, section, liveText, ref }) => {
                 placeholder={script.bodyExample}
                 multiline
                 value={section.body}
-                onChangeText={(body) => typeInSection(episodeId, section.id, body)}
+                onChangeText={(body) => typeInSection(episodeId, sectionId, body)}
                 onFocus={() => setIsTyping(true)}
                 onBlur={() => setIsTyping(false)}
                 className="min-h-11 p-0 font-regular"

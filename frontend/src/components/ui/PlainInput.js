@@ -1,14 +1,24 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { TextInput } from "react-native";
-import { COLORS } from "../../constants/theme";
+import { COLORS, TYPE_SCALE } from "../../constants/theme";
 import { flushSaves } from "../../context/useSaveStore";
+
+const { size, leading } = TYPE_SCALE.body;
 
 /**
  * An unadorned input that owns its text while the host types, because handing text back to an
  * iOS field breaks Zhuyin composition. When `value` becomes something that was not typed here,
- * the field starts again from it.
+ * the field starts again from it, unfocused. A multiline field grows unless it `scrolls`.
  */
-const PlainInput = ({ value, onChangeText, onBlur, className = "", multiline, ...props }) => {
+const PlainInput = ({
+    value,
+    onChangeText,
+    onBlur,
+    className = "",
+    multiline,
+    scrolls = false,
+    ...props
+}) => {
     const typed = useRef(value);
     const seed = useRef({ text: value, revision: 0 });
     const [seen, setSeen] = useState(value);
@@ -20,9 +30,17 @@ const PlainInput = ({ value, onChangeText, onBlur, className = "", multiline, ..
         }
     }
 
+    // A field that is replaced while focused reports no blur of its own.
+    const { revision } = seed.current;
+    const blurred = useRef(revision);
+    useEffect(() => {
+        if (blurred.current !== revision) onBlur?.();
+        blurred.current = revision;
+    }, [revision, onBlur]);
+
     return (
         <TextInput
-            key={seed.current.revision}
+            key={revision}
             defaultValue={seed.current.text}
             onChangeText={(text) => {
                 typed.current = text;
@@ -33,12 +51,14 @@ const PlainInput = ({ value, onChangeText, onBlur, className = "", multiline, ..
                 onBlur?.();
             }}
             multiline={multiline}
-            scrollEnabled={multiline ? false : undefined}
+            scrollEnabled={multiline ? scrolls : undefined}
             textAlignVertical={multiline ? "top" : "center"}
             keyboardAppearance="dark"
             placeholderTextColor={COLORS.muted}
             selectionColor={COLORS.info}
-            className={`text-body text-ink web:outline-none ${className}`}
+            // On iOS a line height pushes the text of a one-line field off centre.
+            style={{ fontSize: size, lineHeight: multiline ? leading : undefined }}
+            className={`text-ink web:outline-none ${className}`}
             {...props}
         />
     );

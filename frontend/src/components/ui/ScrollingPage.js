@@ -32,6 +32,7 @@ const ScrollingPage = ({ children }) => {
             ref={scrollRef}
             tabIndex={0}
             automaticallyAdjustKeyboardInsets
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1 }}
         >

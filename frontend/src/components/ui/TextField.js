@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useStrings } from "../../hooks/useStrings";
 import { formatCount } from "../../rules/formatting";
 import AppText from "./AppText";
+import Heading from "./Heading";
 import PlainInput from "./PlainInput";
 
 const NEAR_LIMIT = 0.8;
@@ -12,6 +13,7 @@ const BOX = "rounded-control border bg-card px-4 py-2.5 font-regular";
 const LOOKS = {
     box: `${BOX} min-h-12`,
     tall: `${BOX} min-h-28`,
+    window: `${BOX} h-64`,
     line: "min-h-11 border-b px-0 py-2 font-regular",
     bare: "min-h-11 border-0 px-0 py-2 font-regular",
     heading: "min-h-11 border-b px-0 py-2 font-strong",
@@ -30,20 +32,12 @@ const TextField = ({ label, hint, value, max, error, isLabelHidden, look = "box"
 
     return (
         <View className="gap-2">
-            {!isLabelHidden && (
-                <View>
-                    <AppText variant="strong">{label}</AppText>
-                    {hint ? (
-                        <AppText variant="caption" tone="muted">
-                            {hint}
-                        </AppText>
-                    ) : null}
-                </View>
-            )}
+            {!isLabelHidden && <Heading isLabel title={label} hint={hint} />}
             <PlainInput
                 aria-label={label}
                 aria-invalid={Boolean(problem)}
                 value={value}
+                scrolls={look === "window"}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
                 className={`${LOOKS[look]} ${problem ? "border-danger" : restingBorder}`}

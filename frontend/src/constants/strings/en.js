@@ -1,6 +1,6 @@
 import * as studio from "./studio";
 
-const counted = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
+const counted = (count, noun) => `${count} ${noun}${String(count) === "1" ? "" : "s"}`;
 
 export const en = {
     languageName: "English",
@@ -176,7 +176,7 @@ export const en = {
         emptyMessage: "Turn the outline and your material into words to read aloud.",
         body: (position) => `Section ${position} text`,
         bodyExample: "This section is empty",
-        count: (count) => `${count} words`,
+        count: (count) => counted(count, "word"),
         minutes: (minutes) => `About ${minutes} min`,
         target: (minutes) => `target ${minutes} min`,
         outlineChanged:

@@ -122,6 +122,19 @@ test("a saved episode keeps its title while the field is blank", async () => {
     expect(disk.record("episode/e1").title).toBe("原本的標題");
 });
 
+test("Save returns to the hub with the changes showing", async () => {
+    seedEpisode();
+    await openApp("/episode?id=e1");
+    await tap(/^背景/);
+    await type(zh.groups.episode, "新標題");
+    await type(experience.label, "");
+    await tap(zh.common.save);
+    expect(screen).toHavePathname("/episode");
+    expect(screen.getByText("新標題")).toBeOnTheScreen();
+    expect(screen.getByText(zh.hub.fields(5, 6))).toBeOnTheScreen();
+    expect(disk.record("background/e1").experience).toBe("");
+});
+
 test("typing hands no text back to the field, so Zhuyin composition is not broken", async () => {
     seedEpisode();
     await openApp("/background?id=e1");

@@ -1,5 +1,5 @@
 import { setStringAsync } from "expo-clipboard";
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 import * as sectionHeader from "../../components/script/SectionHeader";
 import { disk } from "../mocks/disk";
 import { network } from "../mocks/network";
@@ -96,6 +96,7 @@ test("a keystroke redraws only its section and saves only its episode", async ()
     const drawn = jest.spyOn(sectionHeader, "default");
     disk.writes = [];
     await type(zh.script.body(3), "現在我先留錢。再");
+    expect(drawn).not.toHaveBeenCalled();
     await waitASecond();
     expect([...new Set(drawn.mock.calls.map(([{ position }]) => position))]).toEqual([3]);
     expect(disk.writes.sort()).toEqual(["youliao/episode/e1", "youliao/script/e1"]);
@@ -105,6 +106,7 @@ test("a keystroke redraws only its section and saves only its episode", async ()
 test("480 characters with no space count as 480, about 2 minutes", async () => {
     await openDesk({ script: scriptOf(["一。", "二。", "三。"]) });
     await type(zh.script.body(1), "字".repeat(480));
+    await waitASecond();
     expect(screen.getByText("480 字 · 約 2 分鐘")).toBeOnTheScreen();
     expect(screen.getByText("482 字 · 目標 10 分鐘")).toBeOnTheScreen();
     expect(screen.getByText(zh.review.stale)).toBeOnTheScreen();
@@ -163,6 +165,7 @@ test("each item to settle before recording leads to its place, and goes when fix
     expect(field.setSelection).toHaveBeenCalledWith(8, 8 + GAP.length);
 
     await type(zh.script.body(1), "那天我躲在廁所。同事照樣去吃飯。");
+    await waitASecond();
     expect(screen.getByText(zh.review.itemsLeft(1))).toBeOnTheScreen();
     await tap(`${zh.review.numberIsRight}: 30`);
     expect(screen.queryByText(zh.review.beforeRecording)).toBeNull();
@@ -182,6 +185,19 @@ test("a late section leaves typing elsewhere alone, and can be undone", async ()
 
     await tap(zh.work.restore);
     expect(storedBodies()).toEqual(["同時改開頭。", expect.any(String), "現在我先留錢。"]);
+});
+
+test("a late section waits behind what the host typed in that section", async () => {
+    relay.hold("/script/section");
+    await openDesk();
+    fireEvent(screen.getByLabelText(zh.script.body(3)), "focus");
+    await regenerateSection(2);
+    await type(zh.script.body(3), "我還在打。");
+    await meanwhile(() => relay.last("/script/section").answer());
+    expect(storedBodies()[2]).toBe("我還在打。");
+
+    await tap(zh.work.useNewer);
+    expect(screen.getByLabelText(zh.script.body(3))).toHaveDisplayValue(REGENERATED);
 });
 
 test("regenerating an edited section asks first", async () => {
