@@ -78,6 +78,9 @@ export const fileAnswers = (episodeId, sectionId) => {
     return countTyped(experience) > LIMITS.field;
 };
 
+export const fileAllAnswers = (episodeId) =>
+    getRecord(episodeId, "script")?.sections.forEach(({ id }) => fileAnswers(episodeId, id));
+
 export const typeShowNotes = (episodeId, body) =>
     changeRecord(episodeId, "showNotes", (notes) => ({
         ...notes,

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { Keyboard } from "react-native";
+import { fileAllAnswers } from "../context/edits";
 import { requestGeneration } from "../context/generation";
 import { setAwaitingPurchase, useJobsStore } from "../context/useJobsStore";
 import { TASKS } from "../rules/tasks";
@@ -20,6 +21,8 @@ export const groupOf = ({ task }) => TASKS[task.kind].group;
  */
 export const generate = async ({ opensResult, ...task }) => {
     Keyboard.dismiss();
+    // Answers typed under the old script would otherwise go with it, unused.
+    if (task.kind === "script") fileAllAnswers(task.episodeId);
     const outcome = await requestGeneration(task);
     if (outcome === "paywall") {
         setAwaitingPurchase({ ...task, opensResult });

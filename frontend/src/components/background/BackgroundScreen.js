@@ -59,7 +59,7 @@ const BackgroundScreen = ({
                     variant="secondary"
                     label={common.save}
                     onPress={withTitle(onSave)}
-                    className="min-w-24"
+                    className="min-w-20"
                 />
             }
         />

@@ -142,6 +142,13 @@ test("an answer typed but not added is used by Regenerate section", async () => 
     expect(relay.last("/script/section").body.background.experience).toMatch(/答：只剩三萬二$/);
 });
 
+test("an answer typed but not added is used by Regenerate all", async () => {
+    await openDesk();
+    await answerQuestion("只剩三萬二");
+    await tap(zh.script.regenerateAll);
+    expect(relay.last("/script").body.background.experience).toMatch(/答：只剩三萬二$/);
+});
+
 test("an answer that overfills the experience field is kept, and opens it for trimming", async () => {
     await openDesk({ background: { ...BACKGROUND, experience: "滿".repeat(2000) } });
     await answerQuestion("只剩三萬二");
