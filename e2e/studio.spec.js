@@ -1,7 +1,16 @@
 import { readFile } from "node:fs/promises";
 import { expect, test } from "./support/fixtures.js";
+import { episodeOf, openWith, scriptOf } from "./support/records.js";
+import {
+    answerDialog,
+    button,
+    card,
+    recordTake,
+    swipeLeft,
+    takes,
+    untilSecond,
+} from "./support/steps.js";
 
-const SAVED_AT = "2026-03-14T12:00:00.000Z";
 const TITLE = "我在最低點全賣了";
 const lineOf = (number) =>
     `第${number}段，那天我躲在公司廁所，把手上的股票全部賣掉。〔你的例子：賠了多少〕`;
@@ -9,37 +18,12 @@ const lineOf = (number) =>
 /** Stores an episode with a script of 60 numbered paragraphs, and opens its Studio. */
 const openStudio = async (page) => {
     const body = Array.from({ length: 60 }, (_, index) => lineOf(index + 1)).join("\n");
-    const records = {
-        episode: { id: "e1", title: TITLE, createdAt: SAVED_AT, updatedAt: SAVED_AT },
-        script: { sections: [{ id: "s1", heading: "開場", body, charCount: 1800 }], attempts: 1 },
-    };
-    await page.goto("/");
-    await page.evaluate((entries) => {
-        for (const [kind, data] of entries) {
-            localStorage.setItem(`youliao/${kind}/e1`, JSON.stringify({ format: 1, data }));
-        }
-    }, Object.entries(records));
-    await page.goto("/studio?id=e1");
+    const script = scriptOf([{ heading: "開場", body }]);
+    await openWith(page, "/studio?id=e1", episodeOf({ title: TITLE, script }));
 };
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
-const takes = (page) => page.getByRole("list", { name: "錄音檔" }).getByRole("listitem");
 const prompter = (page) => page.getByRole("region", { name: "提詞機" });
 const offsetOf = (page) => prompter(page).evaluate((view) => view.scrollTop);
-
-const untilSecond = (page, second) =>
-    page.waitForFunction(
-        (clock) => document.querySelector("[role=timer]").textContent >= clock,
-        `00:${String(second).padStart(2, "0")}`,
-    );
-
-const recordTake = async (page, seconds) => {
-    const before = await takes(page).count();
-    await button(page, "錄音").click();
-    await untilSecond(page, seconds);
-    await button(page, "停止").click();
-    await expect(takes(page)).toHaveCount(before + 1);
-};
 
 /** Copies the first take out, as a host would, and decodes the file. */
 const decodeFirstTake = async (page) => {
@@ -146,15 +130,9 @@ test("acceptance 10: deleting an episode with 2 recordings removes it and both f
     expect(await storedAudio(page)).toHaveLength(2);
 
     await button(page, "返回").click();
-    const card = page.getByRole("button", { name: new RegExp(`^${TITLE}.*已錄音`) });
-    await card.dragTo(card, {
-        sourcePosition: { x: 300, y: 30 },
-        targetPosition: { x: 120, y: 30 },
-        steps: 12,
-        force: true,
-    });
+    await swipeLeft(card(page, `${TITLE}，已錄音`));
     await button(page, `刪除「${TITLE}」`).click();
-    await button(page.getByRole("dialog"), "刪除").click();
+    await answerDialog(page, "刪除");
 
     await expect(page.getByText("還沒有集數")).toBeVisible();
     await expect.poll(() => storedAudio(page)).toEqual([]);
@@ -165,8 +143,8 @@ test("acceptance 10: deleting an episode with 2 recordings removes it and both f
 test("the browser's Back in mid-take asks, and saves the take", async ({ page }) => {
     await openStudio(page);
     await button(page, "返回").click();
-    await page.getByRole("button", { name: new RegExp(`^${TITLE}`) }).click();
-    await page.getByRole("button", { name: /^錄音/ }).first().click();
+    await card(page, TITLE).click();
+    await card(page, "錄音，").click();
     await button(page, "錄音").click();
     await untilSecond(page, 2);
     await page.goBack();

@@ -9,8 +9,12 @@ export const test = base.extend({
     /** `test.use({ standIn: { scores, delayMs } })`; mid-test, `relay.script` does the same. */
     standIn: [{}, { option: true }],
 
-    app: async ({ standIn }, use) => {
-        const app = await startApp({ build: process.env.E2E_BUILD, standIn });
+    /** `test.use({ isRelease: true })` serves the build that a store would get. */
+    isRelease: [false, { option: true }],
+
+    app: async ({ standIn, isRelease }, use) => {
+        const build = isRelease ? process.env.E2E_RELEASE_BUILD : process.env.E2E_BUILD;
+        const app = await startApp({ build, standIn });
         await use(app);
         await app.close();
     },

@@ -21,7 +21,20 @@ export const startRelay = async ({ origin, standIn, writer }) => {
     };
     script(standIn);
 
-    const scripted = new Proxy({}, { get: (_, name) => current[name] });
+    const holds = new Map();
+    const cancelled = [];
+    const held = (name) => async (request, job) => {
+        const onAbort = () => cancelled.push(name);
+        job.signal.addEventListener("abort", onAbort);
+        const reply = await current[name](request, job);
+        await holds.get(name);
+        job.signal.removeEventListener("abort", onAbort);
+        return reply;
+    };
+    const scripted = new Proxy(
+        {},
+        { get: (_, name) => (typeof current[name] === "function" ? held(name) : current[name]) },
+    );
     const relay = buildRelay({ config, writer: writer ?? scripted });
     relay.addHook("preValidation", async ({ method, url, body }) => {
         if (method === "POST") calls.push({ path: url, body });
@@ -33,6 +46,17 @@ export const startRelay = async ({ origin, standIn, writer }) => {
         calls,
         /** Starts the stand-in afresh with `{scores, delayMs}`. */
         script,
+        /**
+         * Keeps back the replies of one of the stand-in's methods, though not the text that it
+         * streams, until the returned function is called.
+         */
+        hold: (name) => {
+            let release;
+            holds.set(name, new Promise((resolve) => (release = resolve)));
+            return release;
+        },
+        /** The stand-in's methods whose caller hung up before the reply. */
+        cancelled,
         /** Drops running requests, and refuses further ones. */
         close: () => {
             const closed = relay.close();

@@ -1,0 +1,55 @@
+import { expect, test } from "./support/fixtures.js";
+import { episodeOf, openWith, OUTLINE, SAMPLE, stored } from "./support/records.js";
+import { answerDialog, button, choice, field, fillNewEpisode, shown } from "./support/steps.js";
+
+test("acceptance 3: the outline opens with the approach and its reason, then the three lines", async ({
+    page,
+    relay,
+}) => {
+    const { audience, stance, experience } = SAMPLE.background;
+    await fillNewEpisode(page, {
+        標題: SAMPLE.title,
+        目標聽眾: audience,
+        你的立場或主張: stance,
+        親身經驗與素材: experience,
+    });
+    await button(page, "產生大綱").click();
+
+    await expect.poll(() => stored(page, "outline")).toMatchObject({ modeSource: "auto" });
+    const { modeReason, forWhom, takeaway, claim } = await stored(page, "outline");
+    const lines = [shown(page, `這一集走深度：${modeReason}`)];
+    const texts = { 講給誰聽: forWhom, 聽完帶走什麼: takeaway, 這一集的主張: claim };
+    for (const [label, text] of Object.entries(texts)) {
+        await expect(field(page, label)).toHaveValue(text);
+        lines.push(field(page, label));
+    }
+    lines.push(field(page, "第 1 段標題"));
+    const tops = await Promise.all(lines.map(async (line) => (await line.boundingBox()).y));
+    expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+    expect([modeReason, forWhom, takeaway, claim]).not.toContain("");
+    expect(relay.calls).toMatchObject([
+        { path: "/outline", body: { background: { audience, stance, experience } } },
+    ]);
+});
+
+test("acceptance 4: switching to Breadth and confirming regenerates as the host's choice", async ({
+    page,
+    relay,
+}) => {
+    await openWith(page, "/outline?id=e1", episodeOf({ outline: OUTLINE }));
+    await choice(page, "廣度").click();
+    await answerDialog(page, "取消");
+    await expect(choice(page, "深度")).toBeChecked();
+    expect(relay.calls).toEqual([]);
+
+    await choice(page, "廣度").click();
+    await expect(page.getByRole("dialog")).toContainText("要用這個切入方式重新產生嗎？");
+    await answerDialog(page, "重新產生");
+
+    await expect(shown(page, "這一集走廣度")).toBeVisible();
+    await expect(shown(page, "由你指定")).toBeVisible();
+    await expect
+        .poll(() => stored(page, "outline"))
+        .toMatchObject({ mode: "breadth", modeSource: "user" });
+    expect(relay.calls).toMatchObject([{ path: "/outline", body: { mode: "breadth" } }]);
+});

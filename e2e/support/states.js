@@ -1,0 +1,147 @@
+import { LIMITS } from "@youliao/contract";
+import {
+    BACKGROUND,
+    episodeOf,
+    FLAGGED_SCRIPT,
+    openWith,
+    OUTLINE,
+    PASSAGE,
+    quotaOf,
+    SAMPLE,
+    takesOf,
+} from "./records.js";
+import { answerDialog, button, card, choice, field, shown, untilSecond } from "./steps.js";
+
+const LONG_TITLE = SAMPLE.title.repeat(8).slice(0, LIMITS.title);
+const FULL = {
+    outline: { ...OUTLINE, previous: OUTLINE },
+    script: { ...FLAGGED_SCRIPT, blandStatus: "failed", attempts: 2 },
+    showNotes: { body: SAMPLE.bodies[0] },
+    recordings: takesOf(312_000, 4_000_000),
+};
+
+/**
+ * Walks through every screen and dialog, by screen. A walk gets `open(screen, groups, others)`,
+ * the string table `t`, and `see(state, sign)` to call in each state with a locator that shows it.
+ */
+const WALKS = {
+    library: async ({ page, t, open, see }) => {
+        await open("", null);
+        await see("empty", shown(page, t.library.emptyTitle));
+        await open("", FULL, episodeOf({ id: "e2", title: LONG_TITLE }));
+        await see("full", card(page, LONG_TITLE));
+    },
+
+    background: async ({ page, t, open, see }) => {
+        await open("new-episode", null);
+        await button(page, t.common.save).click();
+        await see("no title", shown(page, t.background.titleRequired));
+        await open("background", {
+            background: { ...BACKGROUND, avoid: "避".repeat(LIMITS.field + 1) },
+        });
+        await see("over a limit", shown(page, t.common.overLimit(1)));
+        await button(page, t.outline.generate).click();
+        await see("refused", page.getByRole("dialog"));
+    },
+
+    hub: async ({ page, t, open, see }) => {
+        await open("episode", { ...FULL, title: LONG_TITLE });
+        await see("full", button(page, t.script.openStudio));
+        await button(page, t.hub.delete).click();
+        await see("deleting", page.getByRole("dialog"));
+        await open("outline", { outline: "damaged" });
+        await see("unreadable", button(page, t.storage.discard));
+        await page.goto("/episode?id=gone");
+        await see("not found", shown(page, t.notFound.title));
+    },
+
+    outline: async ({ page, relay, t, open, see }) => {
+        await open("outline", FULL);
+        await see("full", field(page, t.outline.heading(5)));
+        await choice(page, t.modes.breadth).click();
+        await see("switching", page.getByRole("dialog"));
+        relay.hold("outline");
+        await answerDialog(page, t.generation.regenerate);
+        await see("busy", shown(page, t.generation.doing.outline));
+    },
+
+    script: async ({ page, t, open, see }) => {
+        const experience = "素".repeat(LIMITS.field);
+        await open("script", { ...FULL, background: { ...BACKGROUND, experience } });
+        await button(page, t.verdicts.failed).click();
+        await field(page, t.review.answerTo(PASSAGE.question)).fill("澆了仙人掌");
+        await see("passages", button(page, t.review.addAnswer));
+        await button(page, t.review.addAnswer).click();
+        await see("trimming", shown(page, t.review.experienceFull));
+    },
+
+    "script being written": async ({ page, relay, t, open, see }) => {
+        await open("script", { outline: OUTLINE });
+        await see("empty", shown(page, t.script.emptyTitle));
+        relay.hold("script");
+        await button(page, t.script.generate).click();
+        await see("busy", shown(page, "這是示範文字").first());
+        await relay.close();
+        await see("failed", shown(page, t.generation.failed));
+    },
+
+    "show notes": async ({ page, context, t, open, see }) => {
+        await open("show-notes", FULL);
+        await see("full", button(page, t.common.copy));
+        await context.setOffline(true);
+        await see("offline", shown(page, t.generation.offline));
+    },
+
+    studio: async ({ page, t, open, see }) => {
+        await open("studio", FULL);
+        await see("takes", page.getByRole("listitem").first());
+        await button(page, t.studio.rename("錄音 2")).click();
+        await see("renaming", page.getByRole("dialog"));
+        await answerDialog(page, t.common.cancel);
+        await button(page, t.studio.record).click();
+        await untilSecond(page, 1);
+        await button(page, t.studio.pause).click();
+        await see("paused", button(page, t.studio.resume));
+        await button(page, t.common.back).click();
+        await see("leaving", page.getByRole("dialog"));
+    },
+
+    "studio with no script or microphone": async ({ page, context, t, open, see }) => {
+        await context.clearPermissions();
+        await context.grantPermissions([]);
+        await open("studio", {});
+        await button(page, t.studio.record).click();
+        await see("denied", button(page, t.studio.openSettings));
+    },
+
+    "settings and paywall": async ({ page, t, open, see }) => {
+        await open("settings", null, quotaOf(5));
+        await button(page, t.paywall.restore).click();
+        await see("settings", shown(page, t.paywall.nothingToRestore));
+        await button(page, t.settings.upgrade).click();
+        await choice(page, t.paywall.testOutcomes.fail).click();
+        await button(page, t.paywall.buy).click();
+        await see("purchase failed", shown(page, t.paywall.storeFailed));
+    },
+};
+
+export const WALK_NAMES = Object.keys(WALKS);
+
+/** Takes one of the walks in a language, and awaits `inspect(state)` in each of its states. */
+export const walk = (name, { page, relay, uiLanguage, strings, inspect }) =>
+    WALKS[name]({
+        page,
+        context: page.context(),
+        relay,
+        t: strings,
+        open: (screen, groups, others) =>
+            openWith(page, `/${screen}?id=e1`, {
+                ...(groups && episodeOf(groups)),
+                ...others,
+                settings: { fontSize: 32, scrollSpeed: 3, uiLanguage },
+            }),
+        see: async (state, sign) => {
+            await sign.waitFor();
+            await inspect(state);
+        },
+    });
