@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { PASS_SCORE, scriptRequest } from "@youliao/contract";
+import { formatAnswer, PASS_SCORE, scriptRequest } from "@youliao/contract";
 import fc from "fast-check";
 import { scoreScript } from "../app/services/check/score.js";
 import { brief, scriptJob, scriptOf, startRelay } from "./support/relay.js";
@@ -120,6 +120,16 @@ test("numbers that the host never gave come back as notes, matched by value", as
     ]);
     assert.deepEqual(notes, [{ kind: "unsourced-number", sectionIndex: 1, quote: "一萬八" }]);
     assert.match(prompt, /第 2 段裡，背景沒有的數字：一萬八/);
+});
+
+test("a number in the check's own question is not the host's, and one in the answer is", async (t) => {
+    const experience = formatAnswer("年資", { question: "真的是十二年嗎？", answer: "不是，９年" });
+    const request = { background: { experience } };
+    const { notes } = await check(t, ["我做了十二年，不對，九年。"], { request });
+    assert.deepEqual(
+        notes.map(({ quote }) => quote),
+        ["十二年"],
+    );
 });
 
 test("with no background, sourcing is not judged", async (t) => {

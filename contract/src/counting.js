@@ -11,3 +11,5 @@ export const countTyped = (text) => Array.from(text.replace(/\r\n/g, "\n")).leng
 
 /** Minutes that `countSpoken` units take to read aloud, unrounded. */
 export const minutesToRead = (count) => count / CHARS_PER_MINUTE;
+
+export const isFilled = (text) => /[^\s\u200b]/.test(text);

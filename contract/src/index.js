@@ -1,3 +1,4 @@
+export * from "./answers.js";
 export * from "./calls.js";
 export * from "./counting.js";
 export * from "./limits.js";

@@ -1,8 +1,6 @@
 import { z } from "zod";
-import { countTyped } from "./counting.js";
+import { countTyped, isFilled } from "./counting.js";
 import { LIMITS, MODES, TARGET_MINUTES } from "./limits.js";
-
-const isFilled = (text) => /[^\s\u200b]/.test(text);
 
 /** A broken text rule is a custom issue whose `params` are `{rule: "blank" | "tooLong", max?}`. */
 const BLANK = { message: "must not be blank", params: { rule: "blank" } };

@@ -1,4 +1,4 @@
-import { DEFAULT_MINUTES, splitPlaceholders } from "@youliao/contract";
+import { DEFAULT_MINUTES, splitPlaceholders, withoutQuestions } from "@youliao/contract";
 import { createNumberCheck } from "./text/numbers.js";
 import { createConverter } from "./text/traditional.js";
 
@@ -14,7 +14,7 @@ export const readBrief = ({ title = "", background }) => {
     );
     const mustCover = background?.mustCover?.filter((point) => point.trim()) ?? [];
     const minutes = background?.targetMinutes ?? DEFAULT_MINUTES;
-    const hostText = [title, ...Object.values(fields), ...mustCover].join("\n");
+    const hostText = withoutQuestions([title, ...Object.values(fields), ...mustCover].join("\n"));
     const unsourcedIn = createNumberCheck(`${hostText}\n${minutes}`);
 
     return {

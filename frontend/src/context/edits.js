@@ -1,5 +1,5 @@
-import { countTyped, LIMITS } from "@youliao/contract";
-import { EMPTY_BACKGROUND, isFilled, withAnswer } from "../rules/background";
+import { countTyped, isFilled, LIMITS } from "@youliao/contract";
+import { EMPTY_BACKGROUND, withAnswer } from "../rules/background";
 import { changeById, replaceAt } from "../rules/lists";
 import { editedOutline } from "../rules/outline";
 import { withoutNote } from "../rules/review";

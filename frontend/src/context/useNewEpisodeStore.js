@@ -1,5 +1,6 @@
+import { isFilled } from "@youliao/contract";
 import { create } from "zustand";
-import { countFilledFields, EMPTY_BACKGROUND, isFilled } from "../rules/background";
+import { countFilledFields, EMPTY_BACKGROUND } from "../rules/background";
 import { newId } from "../services/ids";
 import { storeNewEpisode } from "../services/storage/episodes";
 import { keyOf } from "../services/storage/keys";

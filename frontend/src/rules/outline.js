@@ -1,4 +1,4 @@
-import { isFilled } from "./background";
+import { isFilled } from "@youliao/contract";
 
 export const OPENING_LINES = ["forWhom", "takeaway", "claim"];
 

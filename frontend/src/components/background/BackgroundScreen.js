@@ -1,8 +1,7 @@
-import { LIMITS, MODES, TARGET_MINUTES } from "@youliao/contract";
+import { isFilled, LIMITS, MODES, TARGET_MINUTES } from "@youliao/contract";
 import { useRef, useState } from "react";
 import { View } from "react-native";
 import { useStrings } from "../../hooks/useStrings";
-import { isFilled } from "../../rules/background";
 import GenerateButton from "../generation/GenerateButton";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";

@@ -1,3 +1,4 @@
+import { isFilled } from "@youliao/contract";
 import { router } from "expo-router";
 import { useState } from "react";
 import { changeBackground } from "../../context/edits";
@@ -6,7 +7,7 @@ import { episodeRoute } from "../../hooks/navigation";
 import { useEpisode, useRecord } from "../../hooks/useEpisode";
 import { generate } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
-import { EMPTY_BACKGROUND, isFilled } from "../../rules/background";
+import { EMPTY_BACKGROUND } from "../../rules/background";
 import UnreadableNotice from "../UnreadableNotice";
 import BackgroundScreen from "./BackgroundScreen";
 

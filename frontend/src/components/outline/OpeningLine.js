@@ -1,9 +1,8 @@
-import { LIMITS } from "@youliao/contract";
+import { isFilled, LIMITS } from "@youliao/contract";
 import { View } from "react-native";
 import { editOutline } from "../../context/edits";
 import { useRecord } from "../../hooks/useEpisode";
 import { useStrings } from "../../hooks/useStrings";
-import { isFilled } from "../../rules/background";
 import AppText from "../ui/AppText";
 import TextField from "../ui/TextField";
 

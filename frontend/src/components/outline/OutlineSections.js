@@ -1,11 +1,10 @@
-import { LIMITS } from "@youliao/contract";
+import { isFilled, LIMITS } from "@youliao/contract";
 import { View } from "react-native";
 import { askToDelete } from "../../context/deletion";
 import { addOutlineSection, editOutlineSections } from "../../context/edits";
 import { getRecord } from "../../context/useRecordsStore";
 import { useSectionIds } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";
-import { isFilled } from "../../rules/background";
 import { moveItem } from "../../rules/lists";
 import Button from "../ui/Button";
 import Heading from "../ui/Heading";

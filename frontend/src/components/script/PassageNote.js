@@ -1,6 +1,6 @@
+import { isFilled } from "@youliao/contract";
 import { Pressable, View } from "react-native";
 import { useStrings } from "../../hooks/useStrings";
-import { isFilled } from "../../rules/background";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Button from "../ui/Button";

@@ -1,5 +1,3 @@
-import * as studio from "./studio";
-
 const counted = (count, noun) => `${count} ${noun}${String(count) === "1" ? "" : "s"}`;
 
 export const en = {
@@ -322,5 +320,85 @@ export const en = {
         deleteAllMessage:
             "Every episode, recording and setting will be gone for good. Your purchase is kept.",
     },
-    studio: studio.en,
+    studio: {
+        title: "Studio",
+        teleprompter: "Teleprompter",
+        toStart: "To the start",
+        noScript: {
+            title: "No script yet",
+            message: "Record without one, or go back to generate it.",
+        },
+
+        fontSize: (size) => `Size ${size}`,
+        smaller: "Smaller text",
+        larger: "Larger text",
+        speed: (speed) => `Speed ${speed}`,
+        rate: (rate) => (rate ? `${rate}/min` : "Manual"),
+        slower: "Scroll slower",
+        faster: "Scroll faster",
+
+        rehearse: "Rehearse",
+        endRehearsal: "End rehearsal",
+        record: "Record",
+        pause: "Pause",
+        resume: "Resume",
+        stop: "Stop",
+        phases: {
+            idle: "Ready",
+            starting: "Starting",
+            recording: "Recording",
+            paused: "Paused",
+            saving: "Saving",
+        },
+
+        takes: "Takes",
+        takeName: (number) => `Take ${number}`,
+        play: (name) => `Play ${name}`,
+        stopPlaying: (name) => `Stop playing ${name}`,
+        rename: (name) => `Rename ${name}`,
+        copyOut: (name) => `Copy ${name} to a folder`,
+        remove: (name) => `Delete ${name}`,
+
+        renaming: { title: "Rename take", label: "Name", confirmLabel: "Save" },
+        deleting: {
+            title: (name) => `Delete “${name}”?`,
+            message: "Its audio is removed from this phone. This can't be undone.",
+        },
+        leaving: {
+            title: "Leave in mid-take?",
+            message: "The take is stopped and saved first.",
+            confirmLabel: "Save and leave",
+            cancelLabel: "Stay",
+        },
+        lowSpace: {
+            title: "Storage is nearly full",
+            message: ({ megabytes, minutes }) =>
+                `${megabytes} MB is left, enough for about ${minutes} min. The take stops and is saved before it runs out.`,
+            confirmLabel: "Record",
+        },
+        openSettings: "Open system settings",
+        settingsByHand: {
+            title: "Allow the microphone by hand",
+            message:
+                "Settings can't be opened from here. Allow the microphone in the browser's site settings or the phone's Settings, then tap Record again.",
+        },
+
+        notices: {
+            denied: "Recording needs the microphone. Allow it in system settings. Takes stay on this phone and are never uploaded.",
+            microphoneBusy:
+                "The microphone isn't available. End any call or other recording, and try again.",
+            interrupted: "The take was interrupted and is paused. Resume it, or stop to save it.",
+            noSpace: "There is no room to record. Free some storage first.",
+            timeLimit: "The take reached the 3-hour limit, and was stopped and saved.",
+            spaceRanOut: "Storage was about to run out, so the take was stopped and saved.",
+            recorderFailed: "The recorder failed. What it had recorded is saved: play it to check.",
+            noAudio: "No sound was recorded. Please record again.",
+            unsaved:
+                "A take isn't saved yet, but its audio is here. Free some storage and try again.",
+            unplayable: "This take can't be played. Its file may be damaged or missing.",
+            copied: "A copy of the take was made.",
+            notCopied: "The copy failed. Check that there is room, or pick another folder.",
+            notDeleted: "The take couldn't be deleted. Please try again.",
+        },
+    },
 };

@@ -1,5 +1,4 @@
-import { PASS_SCORE } from "@youliao/contract";
-import { isFilled } from "../../rules/background";
+import { isFilled, PASS_SCORE } from "@youliao/contract";
 import { bodiesOf } from "../../rules/script";
 import { callRelay } from "../api/relayClient";
 
