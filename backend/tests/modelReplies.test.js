@@ -38,6 +38,12 @@ for (const [name, path, reply, code] of [
         { text: "那天我躲在廁所。", finishReason: null },
         "model_cut_short",
     ],
+    [
+        "an error in mid-stream",
+        "/script/section",
+        { text: "那天我躲在廁所。", error: { message: "overloaded" } },
+        "model_unavailable",
+    ],
     ["an empty reply", "/script/section", " \n", "model_empty"],
     ["only a stage direction", "/script/section", "[音樂]", "model_empty"],
     ["reasoning that never closes", "/script/section", "<think>我先想一想。", "model_empty"],

@@ -18,13 +18,13 @@ const describe = (body) => {
  *
  * @param {object} [options]
  * @param {Function} [options.reply] Given `{kind, schema, prompt, body}`, returns the text, or
- *   `{text, finishReason, delta, hang}`, or `{status, error}`, or nothing for a sample reply.
+ *   `{text, finishReason, delta, error, hang}`, or `{status, error}`, or nothing for a sample.
  * @param {{firstTokenMs: number, tokensPerSecond: number}} [options.pace] For each call.
  */
 export const startModelServer = async ({ reply = () => {}, pace } = {}) => {
     const calls = [];
 
-    const stream = async (response, { text = "", finishReason = "stop", delta, hang }) => {
+    const stream = async (response, { text = "", finishReason = "stop", delta, error, hang }) => {
         const send = (choices) => response.write(`data: ${JSON.stringify({ choices })}\n\n`);
         response.writeHead(200, { "content-type": "text/event-stream" });
         const start = performance.now() + (pace?.firstTokenMs ?? 0);
@@ -37,6 +37,7 @@ export const startModelServer = async ({ reply = () => {}, pace } = {}) => {
             send([{ delta: { content } }]);
         }
         if (hang) return;
+        if (error) response.write(`data: ${JSON.stringify({ error })}\n\n`);
         if (finishReason) send([{ delta: delta ?? {}, finish_reason: finishReason }]);
         send([]);
         response.end("data: [DONE]\n\n");

@@ -1,3 +1,4 @@
+import { createParser } from "eventsource-parser";
 import OpenAI from "openai";
 import { RelayError } from "../../errors.js";
 
@@ -13,6 +14,33 @@ const withoutDetails = ({ status, code }) => {
     return new RelayError(code === "content_filter" ? "model_refused" : busyOrDown, {
         upstreamStatus: status,
     });
+};
+
+/**
+ * The events of a streamed reply, in the batches in which they arrive. The client's own reader
+ * takes longer over a script than all the rest of the relay.
+ */
+async function* batchesOf(response) {
+    const batch = [];
+    const parser = createParser({
+        onEvent: ({ data }) => data.startsWith("[DONE]") || batch.push(JSON.parse(data)),
+    });
+    for await (const text of response.body.pipeThrough(new TextDecoderStream())) {
+        parser.feed(text);
+        yield batch.splice(0);
+    }
+}
+
+const joinEvents = (events) => {
+    const part = { text: "" };
+    for (const { choices, error } of events) {
+        if (error) throw error;
+        const { delta, finish_reason: finishReason } = choices?.[0] ?? {};
+        if (delta?.refusal) return { finishReason: "content_filter" };
+        part.text += delta?.content ?? "";
+        part.finishReason = finishReason ?? part.finishReason;
+    }
+    return part;
 };
 
 /** @returns {Model} A model behind any chat-completions server. */
@@ -43,7 +71,7 @@ export const createChatModel = ({ baseUrl, name, apiKey, reasoningTokens }) => {
             }),
         };
         try {
-            return await client.chat.completions.create(body, { signal });
+            return await client.chat.completions.create(body, { signal }).asResponse();
         } catch (error) {
             const wantsNewer = error.code === "unsupported_parameter" && error.param === field;
             if (!wantsNewer || field !== "max_tokens") throw error;
@@ -55,10 +83,10 @@ export const createChatModel = ({ baseUrl, name, apiKey, reasoningTokens }) => {
     return {
         async *stream(call) {
             try {
-                for await (const { choices } of await open(call)) {
-                    const { delta, finish_reason: finishReason } = choices?.[0] ?? {};
-                    if (delta?.refusal) return yield { finishReason: "content_filter" };
-                    yield { text: delta?.content, finishReason };
+                for await (const events of batchesOf(await open(call))) {
+                    const part = joinEvents(events);
+                    yield part;
+                    if (part.finishReason === "content_filter") return;
                 }
             } catch (error) {
                 throw withoutDetails(error);

@@ -1,18 +1,21 @@
+import { remembering } from "./remembering.js";
 import { simplify } from "./simplified.js";
 
-/** The text's letters and digits, with case, width and script folded, and where each came from. */
-const foldWithOffsets = (text) => {
-    let folded = "";
-    const spans = [];
-    for (const { 0: char, index } of text.matchAll(/[\p{L}\p{N}]/gu)) {
-        const plain = simplify(char.normalize("NFKC").toLowerCase());
-        folded += plain;
-        while (spans.length < folded.length) spans.push([index, index + char.length]);
-    }
-    return { folded, spans };
-};
+/** A letter or digit with its case, width and script folded. Anything else folds to nothing. */
+const foldChar = remembering((char) =>
+    /[\p{L}\p{N}]/u.test(char) ? simplify(char.normalize("NFKC").toLowerCase()) : "",
+);
 
-const fold = (text) => foldWithOffsets(text).folded;
+const fold = (text) => Array.from(text, foldChar).join("");
+
+/** For each unit of the folded text, the start and end of the character that it came from. */
+const spansOf = (text) => {
+    let end = 0;
+    return Array.from(text).flatMap((char) => {
+        end += char.length;
+        return Array(foldChar(char).length).fill([end - char.length, end]);
+    });
+};
 
 /**
  * Makes a function that finds a quote in the text and returns it exactly as the text has it, or
@@ -20,13 +23,14 @@ const fold = (text) => foldWithOffsets(text).folded;
  * ellipsis, and run on into a placeholder.
  */
 export const createQuoteFinder = (text) => {
-    const { folded, spans } = foldWithOffsets(text);
     const locate = (quote) => {
         const wanted = fold(quote);
         if (wanted.length < 2) return undefined;
         if (text.includes(quote)) return quote;
-        const at = folded.indexOf(wanted);
-        return at < 0 ? undefined : text.slice(spans[at][0], spans[at + wanted.length - 1][1]);
+        const at = fold(text).indexOf(wanted);
+        if (at < 0) return undefined;
+        const spans = spansOf(text);
+        return text.slice(spans[at][0], spans[at + wanted.length - 1][1]);
     };
     return (quote) => {
         const [longestPart] = quote

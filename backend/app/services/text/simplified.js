@@ -1,5 +1,6 @@
 import { Converter } from "opencc-js/cn2t";
 import { Converter as ReverseConverter } from "opencc-js/t2cn";
+import { remembering } from "./remembering.js";
 
 export const cnToTw = Converter({ from: "cn", to: "tw" });
 const twToCn = ReverseConverter({ from: "t", to: "cn" });
@@ -22,30 +23,26 @@ const RARE_BUT_TAIWANESE = "庄涂厘沄棱痹熏睾蔘膻覈齶跖";
 const SIMPLIFIED_WORDS =
     /[然以之最]后(?!里)|后[來面悔]|[這哪]里(?![長民])|里面|[由對終關等屬至]于|干嘛|面[包條]|准備|制造/g;
 
-const remembering = (compute) => {
-    const known = new Map();
-    return (char) => known.get(char) ?? known.set(char, compute(char)).get(char);
-};
-
 const isHan = (char) => /\p{Script=Han}/u.test(char);
 
 const isSimplifiedOnly = remembering(
     (char) =>
         COMMON_BUT_SIMPLIFIED.includes(char) ||
-        (!BIG5_LEVEL_1.has(char) && !RARE_BUT_TAIWANESE.includes(char) && cnToTw(char) !== char),
+        (isHan(char) &&
+            !BIG5_LEVEL_1.has(char) &&
+            !RARE_BUT_TAIWANESE.includes(char) &&
+            cnToTw(char) !== char),
 );
 
-const simplifyHan = remembering(twToCn);
-
 /** The Simplified form of one character. */
-export const simplify = (char) => (isHan(char) ? simplifyHan(char) : char);
+export const simplify = remembering((char) => (isHan(char) ? twToCn(char) : char));
 
 /** For each code point of the text, whether it is certainly Simplified. */
 export const markSimplified = (text) => {
     const masked = text
         .replace(TAIWAN_WORDS, (word) => "-".repeat(word.length))
         .replace(SIMPLIFIED_WORDS, (word) => word.replace(/[后里于干面准制]/g, "这"));
-    return Array.from(masked, (char) => isHan(char) && isSimplifiedOnly(char));
+    return Array.from(masked, isSimplifiedOnly);
 };
 
 export const countSimplified = (text) => markSimplified(text).filter(Boolean).length;
