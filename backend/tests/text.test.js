@@ -65,6 +65,18 @@ describe("Taiwan text", () => {
         }
     });
 
+    test("two correct words side by side are not taken for a Simplified one", () => {
+        for (const text of [
+            "那裡面包什麼？",
+            "這個機制造就了他，也強制造林。",
+            "鄰里面臨拆遷，在天后面前許願。",
+            "我等于奶奶回來，主管才批准備案。",
+        ]) {
+            assert.equal(convert(text), text);
+        }
+        assert.equal(convert("台灣制造的面包"), "台灣製造的麵包");
+    });
+
     test("converting keeps the length and is final", () => {
         const chinese = fc.string({ unit: fc.constantFrom(..."我们們后後里裡发現面馆台范。𠮷😭") });
         fc.assert(

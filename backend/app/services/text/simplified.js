@@ -19,9 +19,26 @@ const TAIWAN_WORDS = /茶几|几淨|老么|么[兒女子弟妹]|三丰|丰[采�
 /** Outside Big5 level 1, yet in everyday use in Taiwan, as in 南庄 and the surname 涂. */
 const RARE_BUT_TAIWANESE = "庄涂厘沄棱痹熏睾蔘膻覈齶跖";
 
-/** Simplified spellings made only of characters that Traditional also has. */
-const SIMPLIFIED_WORDS =
-    /[然以之最]后(?!里)|后[來面悔]|[這哪]里(?![長民])|里面|[由對終關等屬至]于|干嘛|面[包條]|准備|制造/g;
+/**
+ * Simplified spellings made only of characters that Traditional also has. Each leaves out the
+ * places where its characters belong to two words, as in 裡面包著 and 機制造成.
+ */
+const SIMPLIFIED_WORDS = new RegExp(
+    [
+        /[然以之最]后(?![里羿])/,
+        /(?<![皇王太母天影歌視蟻蜂])后[來面悔]/,
+        /[這哪]里(?![長民])/,
+        /(?<![公英海鄰村故鄉千萬])里面/,
+        /[由對終關等屬至]于(?!先生|小姐|太太|老師|奶奶|爺爺|阿姨|右任)/,
+        /干嘛/,
+        /(?<![裡裏外上下前後方表全正反背側對封頁畫介層地路桌見])面[包條](?![括含件約款列])/,
+        /(?<![批核獲照不])准備/,
+        /(?<![控強限機體法管編抵壓節克牽自專])制造/,
+    ]
+        .map(({ source }) => source)
+        .join("|"),
+    "g",
+);
 
 const isHan = (char) => /\p{Script=Han}/u.test(char);
 
