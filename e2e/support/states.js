@@ -6,6 +6,7 @@ import {
     openWith,
     OUTLINE,
     PASSAGE,
+    PLACEHOLDER,
     quotaOf,
     SAMPLE,
     takesOf,
@@ -18,6 +19,15 @@ const FULL = {
     script: { ...FLAGGED_SCRIPT, blandStatus: "failed", attempts: 2 },
     showNotes: { body: SAMPLE.bodies[0] },
     recordings: takesOf(312_000, 4_000_000),
+};
+
+/** Runs in the page: makes a built-in method throw, always or only on a text with `onlyOn` in it. */
+const breakMethod = ([owner, method, onlyOn = ""]) => {
+    const original = window[owner].prototype[method];
+    window[owner].prototype[method] = function (...values) {
+        if (String(this).includes(onlyOn)) throw new Error("Broken by the test");
+        return original.apply(this, values);
+    };
 };
 
 /**
@@ -112,6 +122,24 @@ const WALKS = {
         await open("studio", {});
         await button(page, t.studio.record).click();
         await see("denied", button(page, t.studio.openSettings));
+    },
+
+    faults: async ({ page, t, open, see }) => {
+        await open("background", FULL);
+        await field(page, t.background.avoid.label).waitFor();
+        await page.evaluate(breakMethod, ["Storage", "setItem"]);
+        await field(page, t.background.avoid.label).fill("不提公司");
+        await see("save failed", button(page, t.storage.saveAgain));
+
+        await open("episode", FULL);
+        await card(page, t.groups.script).waitFor();
+        await page.evaluate(breakMethod, ["String", "split", PLACEHOLDER]);
+        await card(page, t.groups.script).click();
+        await see("crashed", shown(page, t.crash.title));
+
+        await page.addInitScript(breakMethod, ["Storage", "key"]);
+        await page.goto("/");
+        await see("launch failed", shown(page, t.launchFailed.title));
     },
 
     "settings and paywall": async ({ page, t, open, see }) => {

@@ -8,6 +8,9 @@ import IconButton from "../ui/IconButton";
 
 const FONT_STEP = 4;
 
+/** Larger than this, the labels wrap and take their room from the script. */
+const LABEL = { maxFontSizeMultiplier: 1.3 };
+
 /** Steps one of the settings through its `range`. */
 const Stepper = ({ setting, range, step = 1, less, more, describe, detail }) => {
     const value = useSettingsStore((settings) => settings[setting]);
@@ -25,9 +28,11 @@ const Stepper = ({ setting, range, step = 1, less, more, describe, detail }) => 
                 aria-live="polite"
                 className="pointer-events-none -mx-2 flex-1 items-center"
             >
-                <AppText variant="label">{describe(value)}</AppText>
+                <AppText variant="label" {...LABEL}>
+                    {describe(value)}
+                </AppText>
                 {detail && (
-                    <AppText variant="caption" tone="muted">
+                    <AppText variant="caption" tone="muted" {...LABEL}>
                         {detail(value)}
                     </AppText>
                 )}
