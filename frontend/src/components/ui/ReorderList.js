@@ -68,6 +68,8 @@ const ReorderList = ({ items, nameOf, renderBody, onMove, onRemove }) => {
             }
             customHandle
             dragActivationDelay={0}
+            // Otherwise a finger that is already moving is let go before its card is picked up.
+            dragActivationFailOffset={Infinity}
             activeItemScale={1.02}
             overDrag="vertical"
             rowGap={8}
