@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures.js";
-import { episodeOf, openWith, OUTLINE, SAMPLE, stored } from "./support/records.js";
+import { BACKGROUND, episodeOf, openWith, OUTLINE, SAMPLE, stored } from "./support/records.js";
 import { answerDialog, button, choice, field, fillNewEpisode, shown } from "./support/steps.js";
 
 test("acceptance 3: the outline opens with the approach and its reason, then the three lines", async ({
@@ -52,4 +52,15 @@ test("acceptance 4: switching to Breadth and confirming regenerates as the host'
         .poll(() => stored(page, "outline"))
         .toMatchObject({ mode: "breadth", modeSource: "user" });
     expect(relay.calls).toMatchObject([{ path: "/outline", body: { mode: "breadth" } }]);
+});
+
+test("a refusal scrolls to the first field that is over its limit", async ({ page }) => {
+    const over = (excess) => "長".repeat(2000 + excess);
+    const background = { ...BACKGROUND, avoid: over(1), hostPersona: over(2) };
+    await openWith(page, "/background?id=e1", episodeOf({ background }));
+    await expect(shown(page, "超過 1 字")).not.toBeInViewport();
+
+    await button(page, "產生大綱").click();
+    await answerDialog(page, "知道了");
+    await expect(shown(page, "超過 1 字")).toBeInViewport();
 });

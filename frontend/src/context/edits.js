@@ -6,29 +6,40 @@ import { withoutNote } from "../rules/review";
 import { changeSection, findSection, withTypedBody } from "../rules/script";
 import { swapVersions } from "../rules/versions";
 import { newId } from "../services/ids";
+import { KEYSTROKE } from "./redraws";
 import { setFailure } from "./useJobsStore";
 import { changeRecord, discardRecord, getRecord } from "./useRecordsStore";
 import { flushSaves } from "./useSaveStore";
 
 // The host's changes to an episode's records. Each is saved within a second.
 
-export const changeBackground = (episodeId, changes) =>
-    changeRecord(episodeId, "background", (background) => ({
-        ...(background ?? EMPTY_BACKGROUND),
+export const getBackground = (episodeId) => getRecord(episodeId, "background") ?? EMPTY_BACKGROUND;
+
+export const changeBackground = (episodeId, changes, options) =>
+    changeRecord(
         episodeId,
-        ...changes,
-    }));
+        "background",
+        () => ({ ...getBackground(episodeId), episodeId, ...changes }),
+        options,
+    );
 
 /** `change` gives the fields to replace. */
-export const editOutline = (episodeId, change) =>
-    changeRecord(episodeId, "outline", (outline) => editedOutline(outline, change(outline)));
+export const editOutline = (episodeId, change, options) =>
+    changeRecord(
+        episodeId,
+        "outline",
+        (outline) => editedOutline(outline, change(outline)),
+        options,
+    );
 
-export const editOutlineSections = (episodeId, change) =>
-    editOutline(episodeId, ({ sections }) => ({ sections: change(sections) }));
+export const editOutlineSections = (episodeId, change, options) =>
+    editOutline(episodeId, ({ sections }) => ({ sections: change(sections) }), options);
 
-export const editOutlineSection = (episodeId, id, changes) =>
-    editOutlineSections(episodeId, (sections) =>
-        changeById(sections, id, (section) => ({ ...section, ...changes })),
+export const editOutlineSection = (episodeId, id, change, options) =>
+    editOutlineSections(
+        episodeId,
+        (sections) => changeById(sections, id, (section) => ({ ...section, ...change(section) })),
+        options,
     );
 
 export const addOutlineSection = (episodeId) =>
@@ -38,9 +49,12 @@ export const addOutlineSection = (episodeId) =>
     ]);
 
 export const typeInSection = (episodeId, sectionId, body) =>
-    changeRecord(episodeId, "script", (script) => withTypedBody(script, sectionId, body), {
-        isKeystroke: true,
-    });
+    changeRecord(
+        episodeId,
+        "script",
+        (script) => withTypedBody(script, sectionId, body),
+        KEYSTROKE,
+    );
 
 const annotate = (episodeId, sectionId, change) =>
     changeRecord(episodeId, "script", (script) => changeSection(script, sectionId, change));
@@ -67,7 +81,7 @@ export const fileAnswers = (episodeId, sectionId) => {
     if (!waiting.length) return false;
     const { experience } = waiting.reduce(
         (background, passage) => withAnswer(background, heading, passage),
-        getRecord(episodeId, "background") ?? EMPTY_BACKGROUND,
+        getBackground(episodeId),
     );
     if (!changeBackground(episodeId, { experience })) return false;
     annotate(episodeId, sectionId, (section) => ({
@@ -82,12 +96,17 @@ export const fileAllAnswers = (episodeId) =>
     getRecord(episodeId, "script")?.sections.forEach(({ id }) => fileAnswers(episodeId, id));
 
 export const typeShowNotes = (episodeId, body) =>
-    changeRecord(episodeId, "showNotes", (notes) => ({
-        ...notes,
-        body,
-        updatedAt: new Date().toISOString(),
-        isEdited: true,
-    }));
+    changeRecord(
+        episodeId,
+        "showNotes",
+        (notes) => ({
+            ...notes,
+            body,
+            updatedAt: new Date().toISOString(),
+            isEdited: true,
+        }),
+        KEYSTROKE,
+    );
 
 // A failed job's retry refers to the version that was showing, so it goes with that version.
 

@@ -1,8 +1,8 @@
 import { generationHeldBy, mayGenerate } from "../rules/allowance";
-import { EMPTY_BACKGROUND } from "../rules/background";
 import { describeProblem } from "../rules/messages";
 import { prepareRequest, TASKS } from "../rules/tasks";
 import { newId } from "../services/ids";
+import { getBackground } from "./edits";
 import { RUNNERS } from "./jobRunners";
 import { askToConfirm, tell } from "./useDialogStore";
 import { getJob, selectRunningIds, setFailure, setJob, useJobsStore } from "./useJobsStore";
@@ -21,7 +21,7 @@ import { getStrings } from "./useSettingsStore";
 
 const workOf = (episodeId) => ({
     title: getEpisode(episodeId).title,
-    background: getRecord(episodeId, "background") ?? EMPTY_BACKGROUND,
+    background: getBackground(episodeId),
     outline: getRecord(episodeId, "outline"),
     script: getRecord(episodeId, "script"),
     showNotes: getRecord(episodeId, "showNotes"),
@@ -75,9 +75,10 @@ const runJob = async (task, request, work, generationId) => {
     if (!signal.aborted) setJob(episodeId, null);
 };
 
-/** Says what keeps something from being generated. */
+/** Says what keeps something from being generated. A field that is at fault scrolls into view. */
 export const explainRefusal = (message) => {
-    tell({ icon: "create", tone: "warning", title: getStrings().generation.notYet, message });
+    const title = getStrings().generation.notYet;
+    tell({ icon: "create", tone: "warning", title, message, isRefusal: true });
     return "refused";
 };
 

@@ -4,12 +4,12 @@ import { GROUPS, keyOf } from "../services/storage/keys";
 import { UNREADABLE } from "../services/storage/recordFormat";
 import { readEpisodeRecord } from "../services/storage/records";
 import { flushWrites, queueWrite } from "../services/storage/writeQueue";
+import { announceChange } from "./redraws";
 import { getEpisode, touchEpisode } from "./useLibraryStore";
 
 /**
  * The record groups of the episodes that have been opened, as `state[episodeId][group]`. Read
- * them with `getRecord` or `useRecord`. `state[episodeId].isKeystroke` marks a change that an input
- * shows already.
+ * them with `getRecord` or `useRecord`.
  */
 export const useRecordsStore = create(() => ({}));
 
@@ -35,10 +35,9 @@ const noteHeldGeneration = (episodeId) => {
     }
 };
 
-const remember = (episodeId, group, data, isKeystroke = false) => {
-    useRecordsStore.setState((state) => ({
-        [episodeId]: { ...state[episodeId], [group]: data, isKeystroke },
-    }));
+const remember = (episodeId, group, data, options) => {
+    useRecordsStore.setState((state) => ({ [episodeId]: { ...state[episodeId], [group]: data } }));
+    announceChange(options);
     if (group === "script") noteHeldGeneration(episodeId);
 };
 
@@ -54,9 +53,9 @@ export const loadRecords = (episodeId, groups = GROUPS) =>
         }),
     );
 
-const put = (episodeId, group, data, isKeystroke) => {
+const put = (episodeId, group, data, options) => {
     queueWrite(keyOf(group, episodeId), data);
-    remember(episodeId, group, data, isKeystroke);
+    remember(episodeId, group, data, options);
     const { groups } = getEpisode(episodeId);
     const others = groups.filter((name) => name !== group);
     const isSame = groups.includes(group) === (data !== null);
@@ -65,14 +64,14 @@ const put = (episodeId, group, data, isKeystroke) => {
 
 /**
  * Replaces a loaded group with `change(current)`, to be saved within a second. Null removes it.
- * A deleted episode and an unreadable record are left as they are.
+ * A deleted episode and an unreadable record are left as they are. `options` can be KEYSTROKE.
  *
  * @returns {boolean} Whether the change was made.
  */
-export const changeRecord = (episodeId, group, change, { isKeystroke } = {}) => {
+export const changeRecord = (episodeId, group, change, options) => {
     const current = inMemory(episodeId, group);
     if (!getEpisode(episodeId) || current === undefined || current === UNREADABLE) return false;
-    put(episodeId, group, change(current), isKeystroke);
+    put(episodeId, group, change(current), options);
     return true;
 };
 

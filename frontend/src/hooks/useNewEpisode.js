@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { explainRefusal } from "../context/generation";
+import { announceChange, KEYSTROKE } from "../context/redraws";
 import { tell } from "../context/useDialogStore";
 import {
     blankForm,
@@ -18,19 +19,23 @@ import { useStrings } from "./useStrings";
 export const useNewEpisode = () => {
     const strings = useStrings();
     const [resumed] = useState(() => useNewEpisodeStore.getState().unsaved);
-    const [form, setForm] = useState(() => resumed ?? blankForm());
+    const typed = useRef(null);
+    typed.current ??= resumed ?? blankForm();
+    const [id, setId] = useState(typed.current.id);
     const isSaving = useRef(false);
 
-    const change = (next) => {
-        setForm(next);
-        keepForm(next);
+    const change = (changes, options) => {
+        typed.current = { ...typed.current, ...changes };
+        setId(typed.current.id);
+        keepForm(typed.current);
+        announceChange(options);
     };
 
     const save = async () => {
         if (isSaving.current) return false;
         isSaving.current = true;
-        if (await createEpisode(form)) {
-            router.replace(episodeRoute("episode", form.id));
+        if (await createEpisode(typed.current)) {
+            router.replace(episodeRoute("episode", id));
             return true;
         }
         isSaving.current = false;
@@ -39,18 +44,23 @@ export const useNewEpisode = () => {
     };
 
     const saveAndGenerate = async () => {
-        const task = { episodeId: form.id, kind: "outline", opensResult: true };
-        const { problem } = prepareRequest(task, { ...form, title: form.title.trim() });
+        const task = { episodeId: id, kind: "outline", opensResult: true };
+        const { title, background } = typed.current;
+        const { problem } = prepareRequest(task, { title: title.trim(), background });
         if (problem) explainRefusal(describeProblem(problem, strings));
         else if (await save()) generate(task);
     };
 
     return {
-        form,
-        isResumed: form.id === resumed?.id,
-        setTitle: (title) => change({ ...form, title }),
-        changeBackground: (changes) =>
-            change({ ...form, background: { ...form.background, ...changes } }),
+        form: {
+            id,
+            read: () => typed.current.background,
+            change: (changes, options) =>
+                change({ background: { ...typed.current.background, ...changes } }, options),
+        },
+        isResumed: id === resumed?.id,
+        title: typed.current.title,
+        setTitle: (title) => change({ title }, KEYSTROKE),
         clear: () => change(blankForm()),
         save,
         saveAndGenerate,

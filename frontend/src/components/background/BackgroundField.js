@@ -1,10 +1,13 @@
 import { LIMITS } from "@youliao/contract";
+import { KEYSTROKE } from "../../context/redraws";
 import { useStrings } from "../../hooks/useStrings";
+import { useWatched } from "../../hooks/useWatched";
 import TextField from "../ui/TextField";
 
 /** One of the background's text fields, by its `name` in the record. */
-const BackgroundField = ({ name, background, look, onChange }) => {
+const BackgroundField = ({ form, name, look }) => {
     const { label, hint, example } = useStrings().background[name];
+    const value = useWatched(() => form.read()[name]);
     return (
         <TextField
             label={label}
@@ -12,9 +15,9 @@ const BackgroundField = ({ name, background, look, onChange }) => {
             placeholder={example}
             multiline
             look={look}
-            value={background[name]}
+            value={value}
             max={LIMITS.field}
-            onChangeText={(text) => onChange({ [name]: text })}
+            onChangeText={(text) => form.change({ [name]: text }, KEYSTROKE)}
         />
     );
 };

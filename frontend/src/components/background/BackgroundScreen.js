@@ -1,56 +1,41 @@
-import { isFilled, LIMITS, MODES, TARGET_MINUTES } from "@youliao/contract";
-import { useRef, useState } from "react";
+import { MODES, TARGET_MINUTES } from "@youliao/contract";
+import { useRef } from "react";
 import { View } from "react-native";
 import { useStrings } from "../../hooks/useStrings";
 import GenerateButton from "../generation/GenerateButton";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
-import Heading from "../ui/Heading";
 import Screen from "../ui/Screen";
-import Segments from "../ui/Segments";
-import TextField from "../ui/TextField";
+import BackgroundChoice from "./BackgroundChoice";
 import BackgroundField from "./BackgroundField";
 import MustCoverList from "./MustCoverList";
-
-const Choice = ({ label, hint, ...props }) => (
-    <View className="gap-2">
-        <Heading title={label} hint={hint} />
-        <Segments label={label} {...props} />
-    </View>
-);
+import TitleField from "./TitleField";
 
 /**
- * The title and background form, for a new episode or a saved one. Neither action runs while the
- * title is blank. `titleSlot` takes the title field's place, and `notice` goes above the form.
+ * The title and background form, for a new episode or a saved one. Each field reads its own part of
+ * `form`, so typing redraws no other. Neither action runs while the title is blank. `title` is
+ * what its field starts with, `titleSlot` takes that field's place, and `notice` goes above.
  */
 const BackgroundScreen = ({
     heading,
-    form: { id, title, background },
+    form,
     notice,
     titleSlot,
+    title,
     onChangeTitle,
-    onChange,
     onSave,
     onGenerate,
 }) => {
-    const { common, groups, modes, outline, background: text } = useStrings();
-    const titleInput = useRef(null);
-    const [wasRefused, setWasRefused] = useState(false);
-    const isBlank = !titleSlot && !isFilled(title);
+    const { common, modes, outline, background: text } = useStrings();
+    const titleField = useRef(null);
 
-    const withTitle = (action) => () => {
-        if (!isBlank) return action();
-        setWasRefused(true);
-        titleInput.current?.focus();
-    };
+    const withTitle = (action) => () => (titleField.current?.require() ?? true) && action();
 
-    const field = (name, look) => (
-        <BackgroundField name={name} look={look} background={background} onChange={onChange} />
-    );
+    const field = (name, look) => <BackgroundField form={form} name={name} look={look} />;
 
     const footer = (
         <GenerateButton
-            task={{ episodeId: id }}
+            task={{ episodeId: form.id }}
             label={outline.generate}
             onPress={withTitle(onGenerate)}
             beside={
@@ -69,16 +54,7 @@ const BackgroundScreen = ({
             {notice}
             <View className="gap-6">
                 {titleSlot || (
-                    <TextField
-                        ref={titleInput}
-                        label={groups.episode}
-                        placeholder={text.titleExample}
-                        value={title}
-                        max={LIMITS.title}
-                        error={wasRefused && isBlank ? text.titleRequired : undefined}
-                        returnKeyType="done"
-                        onChangeText={onChangeTitle}
-                    />
+                    <TitleField ref={titleField} initial={title} onChange={onChangeTitle} />
                 )}
                 <AppText variant="caption" tone="soft" className="border-l-2 border-accent pl-3">
                     {text.intro}
@@ -86,28 +62,25 @@ const BackgroundScreen = ({
                 {field("audience")}
                 {field("stance")}
                 {field("experience", "tall")}
-                <MustCoverList
-                    points={background.mustCover}
-                    onChange={(mustCover) => onChange({ mustCover })}
-                />
+                <MustCoverList form={form} />
                 {field("avoid")}
                 {field("hostPersona")}
-                <Choice
+                <BackgroundChoice
+                    form={form}
+                    name="targetMinutes"
                     label={text.length}
                     options={TARGET_MINUTES.map((value) => ({
                         value,
                         label: String(value),
                         spokenLabel: text.minutes(value),
                     }))}
-                    value={background.targetMinutes}
-                    onChange={(targetMinutes) => onChange({ targetMinutes })}
                 />
-                <Choice
+                <BackgroundChoice
+                    form={form}
+                    name="approach"
                     label={outline.approach}
-                    hint={text.approachHints[background.approach]}
+                    hints={text.approachHints}
                     options={["auto", ...MODES].map((value) => ({ value, label: modes[value] }))}
-                    value={background.approach}
-                    onChange={(approach) => onChange({ approach })}
                 />
             </View>
         </Screen>

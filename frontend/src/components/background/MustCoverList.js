@@ -1,29 +1,35 @@
 import { LIMITS } from "@youliao/contract";
 import { useRef, useState } from "react";
 import { View } from "react-native";
+import { KEYSTROKE } from "../../context/redraws";
 import { useStrings } from "../../hooks/useStrings";
+import { useWatched } from "../../hooks/useWatched";
 import { moveItem, removeAt, replaceAt } from "../../rules/lists";
 import Button from "../ui/Button";
 import Heading from "../ui/Heading";
 import ReorderList from "../ui/ReorderList";
 import TextField from "../ui/TextField";
 
-const MustCoverList = ({ points, onChange }) => {
+const MustCoverList = ({ form }) => {
     const { label, hint, item, add, full, example } = useStrings().background.mustCover;
+    const points = useWatched(() => form.read().mustCover);
     // Points are stored as bare strings, but a card needs an id that follows it when it moves.
     const [ids, setIds] = useState(() => points.map((_, index) => `saved-${index}`));
     const added = useRef(0);
     const isFull = points.length >= LIMITS.mustCoverItems;
 
+    const changePoints = (change, options) =>
+        form.change({ mustCover: change(form.read().mustCover) }, options);
+
     const rearrange = (change) => {
         setIds(change(ids));
-        onChange(change(points));
+        changePoints(change);
     };
 
     const append = () => {
         added.current += 1;
         setIds([...ids, `added-${added.current}`]);
-        onChange([...points, ""]);
+        changePoints((all) => [...all, ""]);
     };
 
     const renderBody = ({ id, text }, index) => (
@@ -36,7 +42,7 @@ const MustCoverList = ({ points, onChange }) => {
             placeholder={example}
             value={text}
             max={LIMITS.mustCoverItem}
-            onChangeText={(typed) => onChange(replaceAt(points, index, typed))}
+            onChangeText={(typed) => changePoints((all) => replaceAt(all, index, typed), KEYSTROKE)}
         />
     );
 

@@ -6,8 +6,7 @@ import BackgroundScreen from "./BackgroundScreen";
 
 const NewEpisode = () => {
     const { library, background } = useStrings();
-    const { form, isResumed, setTitle, changeBackground, clear, save, saveAndGenerate } =
-        useNewEpisode();
+    const { form, isResumed, title, setTitle, clear, save, saveAndGenerate } = useNewEpisode();
 
     const startOver = async () => {
         if (await askToConfirm({ icon: "trash", ...background.clearQuestion })) clear();
@@ -26,8 +25,8 @@ const NewEpisode = () => {
                     />
                 )
             }
+            title={title}
             onChangeTitle={setTitle}
-            onChange={changeBackground}
             onSave={save}
             onGenerate={saveAndGenerate}
         />

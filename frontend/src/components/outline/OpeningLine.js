@@ -1,6 +1,7 @@
 import { isFilled, LIMITS } from "@youliao/contract";
 import { View } from "react-native";
 import { editOutline } from "../../context/edits";
+import { KEYSTROKE } from "../../context/redraws";
 import { useRecord } from "../../hooks/useEpisode";
 import { useStrings } from "../../hooks/useStrings";
 import AppText from "../ui/AppText";
@@ -23,7 +24,9 @@ const OpeningLine = ({ episodeId, name }) => {
                 value={line}
                 max={LIMITS.outlineLine}
                 error={isFilled(line) ? undefined : common.required}
-                onChangeText={(typed) => editOutline(episodeId, () => ({ [name]: typed }))}
+                onChangeText={(typed) =>
+                    editOutline(episodeId, () => ({ [name]: typed }), KEYSTROKE)
+                }
             />
         </View>
     );

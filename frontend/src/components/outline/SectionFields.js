@@ -2,6 +2,7 @@ import { LIMITS } from "@youliao/contract";
 import { memo, useState } from "react";
 import { View } from "react-native";
 import { editOutlineSection } from "../../context/edits";
+import { KEYSTROKE } from "../../context/redraws";
 import { useSection } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";
 import { removeAt, replaceAt } from "../../rules/lists";
@@ -17,11 +18,13 @@ const SectionFields = ({ episodeId, sectionId, position }) => {
     if (!section) return null;
 
     const { heading, points } = section;
-    const change = (changes) => editOutlineSection(episodeId, sectionId, changes);
+    const change = (edit, options) => editOutlineSection(episodeId, sectionId, edit, options);
+    const changePoints = (edit, options) =>
+        change((now) => ({ points: edit(now.points) }), options);
 
     const addPoint = () => {
         setAddedAt(points.length);
-        change({ points: [...points, ""] });
+        changePoints((all) => [...all, ""]);
     };
 
     return (
@@ -34,7 +37,7 @@ const SectionFields = ({ episodeId, sectionId, position }) => {
                 placeholder={text.headingExample}
                 value={heading}
                 max={LIMITS.heading}
-                onChangeText={(typed) => change({ heading: typed })}
+                onChangeText={(typed) => change(() => ({ heading: typed }), KEYSTROKE)}
             />
             {points.map((point, index) => (
                 <View key={index} className="-mr-3 flex-row">
@@ -50,7 +53,7 @@ const SectionFields = ({ episodeId, sectionId, position }) => {
                             value={point}
                             max={LIMITS.point}
                             onChangeText={(typed) =>
-                                change({ points: replaceAt(points, index, typed) })
+                                changePoints((all) => replaceAt(all, index, typed), KEYSTROKE)
                             }
                         />
                     </View>
@@ -58,7 +61,7 @@ const SectionFields = ({ episodeId, sectionId, position }) => {
                         icon="close"
                         tone="muted"
                         label={list.remove(text.point(position, index + 1))}
-                        onPress={() => change({ points: removeAt(points, index) })}
+                        onPress={() => changePoints((all) => removeAt(all, index))}
                     />
                 </View>
             ))}

@@ -1,9 +1,9 @@
 import { countTyped, LIMITS } from "@youliao/contract";
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
-import { changeBackground } from "../../context/edits";
-import { useRecord } from "../../hooks/useEpisode";
+import { savedForm } from "../../context/savedForm";
 import { useStrings } from "../../hooks/useStrings";
+import { useWatched } from "../../hooks/useWatched";
 import BackgroundField from "../background/BackgroundField";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
@@ -12,28 +12,18 @@ import { usePage } from "../ui/ScrollingPage";
 /** The experience field, opened in place because an answer has taken it over its limit. */
 const ExperienceTrimmer = ({ episodeId, onDone }) => {
     const { review } = useStrings();
-    const background = useRecord(episodeId, "background");
+    const form = savedForm(episodeId);
+    const isOver = useWatched(() => countTyped(form.read().experience) > LIMITS.field);
     const page = usePage();
     const frame = useRef(null);
 
     useEffect(() => void page.reveal(frame.current), [page]);
 
-    if (!background) return null;
     return (
         <View ref={frame} collapsable={false} className="gap-3">
             <Notice tone="warning" message={review.experienceFull} />
-            <BackgroundField
-                name="experience"
-                look="window"
-                background={background}
-                onChange={(changes) => changeBackground(episodeId, changes)}
-            />
-            <Button
-                variant="secondary"
-                label={review.trimmed}
-                disabled={countTyped(background.experience) > LIMITS.field}
-                onPress={onDone}
-            />
+            <BackgroundField name="experience" look="window" form={form} />
+            <Button variant="secondary" label={review.trimmed} disabled={isOver} onPress={onDone} />
         </View>
     );
 };

@@ -1,5 +1,6 @@
 import { LIMITS } from "@youliao/contract";
 import { typeShowNotes } from "../../context/edits";
+import { getRecord } from "../../context/useRecordsStore";
 import { useCopy } from "../../hooks/useCopy";
 import { useRecord } from "../../hooks/useEpisode";
 import { useStrings } from "../../hooks/useStrings";
@@ -12,7 +13,7 @@ import TextField from "../ui/TextField";
 const ShowNotes = ({ episodeId }) => {
     const { groups, showNotes } = useStrings();
     const notes = useRecord(episodeId, "showNotes");
-    const copy = useCopy(() => notes.body);
+    const copy = useCopy(() => getRecord(episodeId, "showNotes").body);
     if (!notes) return <NothingYet episodeId={episodeId} group="showNotes" source="script" />;
 
     return (

@@ -7,7 +7,8 @@ const HEADROOM = 96;
 
 /**
  * The page that a component is in. `reveal(view, fraction)` scrolls to a point that far down the
- * view, and `toTop()` to the start.
+ * view, and `toTop()` to the start. `revealFirst(occasion, view, fraction)` heeds only the first
+ * view that asks on one occasion.
  */
 export const usePage = () => useContext(PageContext);
 
@@ -17,14 +18,16 @@ const ScrollingPage = ({ children }) => {
     const contentRef = useRef(null);
     const page = useMemo(() => {
         const scrollTo = (y) => scrollRef.current?.scrollTo({ y: Math.max(0, y) });
-        return {
-            scrollRef,
-            toTop: () => scrollTo(0),
-            reveal: (view, fraction = 0) =>
-                view?.measureLayout(contentRef.current, (_x, y, _width, height) =>
-                    scrollTo(y + height * fraction - HEADROOM),
-                ),
+        const reveal = (view, fraction = 0) =>
+            view?.measureLayout(contentRef.current, (_x, y, _width, height) =>
+                scrollTo(y + height * fraction - HEADROOM),
+            );
+        let lastOccasion;
+        const revealFirst = (occasion, ...place) => {
+            if (occasion !== lastOccasion) reveal(...place);
+            lastOccasion = occasion;
         };
+        return { scrollRef, toTop: () => scrollTo(0), reveal, revealFirst };
     }, [scrollRef]);
 
     return (

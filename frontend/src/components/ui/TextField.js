@@ -1,11 +1,13 @@
 import { countTyped } from "@youliao/contract";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
+import { useDialogStore } from "../../context/useDialogStore";
 import { useStrings } from "../../hooks/useStrings";
 import { formatCount } from "../../rules/formatting";
 import AppText from "./AppText";
 import Heading from "./Heading";
 import PlainInput from "./PlainInput";
+import { usePage } from "./ScrollingPage";
 
 const NEAR_LIMIT = 0.8;
 
@@ -19,6 +21,17 @@ const LOOKS = {
     heading: "min-h-11 border-b px-0 py-2 font-strong",
 };
 
+/** A ref for a field's frame. When generating is refused, the page scrolls to its problem. */
+const useRevealOnRefusal = (problem) => {
+    const page = usePage();
+    const frame = useRef(null);
+    const refusal = useDialogStore(({ dialog }) => (problem && dialog?.isRefusal ? dialog : null));
+    useEffect(() => {
+        if (refusal) page?.revealFirst(refusal, frame.current, 1);
+    }, [refusal, page]);
+    return frame;
+};
+
 /**
  * A labelled field. Text over `max` is never cut: the field shows its count and says so.
  * With `isLabelHidden`, only a screen reader gets the label. `look` is one of LOOKS.
@@ -29,9 +42,10 @@ const TextField = ({ label, hint, value, max, error, isLabelHidden, look = "box"
     const count = max ? countTyped(value) : 0;
     const problem = count > max ? strings.common.overLimit(formatCount(count - max)) : error;
     const restingBorder = isFocused ? "border-ink" : "border-edge";
+    const frame = useRevealOnRefusal(problem);
 
     return (
-        <View className="gap-2">
+        <View ref={frame} collapsable={false} className="gap-2">
             {!isLabelHidden && <Heading isLabel title={label} hint={hint} />}
             <PlainInput
                 aria-label={label}

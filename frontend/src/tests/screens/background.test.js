@@ -113,6 +113,17 @@ test("must-cover points can be moved and removed, and stop at ten", async () => 
     expect(button(mustCover.add)).toBeEnabled();
 });
 
+test("changes to several points with no pause between them all stay", async () => {
+    seedEpisode({ background: { ...BACKGROUND, mustCover: ["一", "二"] } });
+    await openApp("/background?id=e1");
+    await type(mustCover.item(1), "甲");
+    await type(mustCover.item(2), "乙");
+    await tap(zh.list.moveDown(mustCover.item(1)));
+    await waitASecond();
+    expect(disk.record("background/e1").mustCover).toEqual(["乙", "甲"]);
+    expect(screen.getByLabelText(mustCover.item(2))).toHaveDisplayValue("甲");
+});
+
 test("a saved episode keeps its title while the field is blank", async () => {
     seedEpisode({ title: "原本的標題" });
     await openApp("/background?id=e1");

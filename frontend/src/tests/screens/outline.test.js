@@ -6,6 +6,7 @@ import {
     choose,
     meanwhile,
     openApp,
+    press,
     settle,
     tap,
     tapInDialog,
@@ -189,4 +190,16 @@ test("after 90 seconds the call ends and goes straight to the retry button", asy
     expect(button(zh.common.retry)).toBeEnabled();
     expect(relay.to("/outline").map(({ isAborted }) => isAborted)).toEqual([true]);
     expect(generationsUsed()).toBe(0);
+});
+
+test("changes to a section with no pause between them all stay", async () => {
+    await openOutline(OUTLINE);
+    const count = OUTLINE.sections[0].points.length;
+    await type(zh.outline.point(1, 1), "甲");
+    await press(screen.getAllByRole("button", { name: zh.outline.addPoint })[0]);
+    await type(zh.outline.point(1, count + 1), "乙");
+    await type(zh.outline.point(1, 1), "甲甲");
+    await waitASecond();
+    const { points } = stored().sections[0];
+    expect([points[0], points[count]]).toEqual(["甲甲", "乙"]);
 });
