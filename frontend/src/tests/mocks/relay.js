@@ -1,7 +1,7 @@
 import { NDJSON } from "@youliao/contract";
 
 export const GENERIC = "這件事很重要。";
-export const QUESTION = "那天你人在哪裡？";
+const QUESTION = "那天你人在哪裡？";
 
 export const draftBody = (heading) => `先聊${heading}。${GENERIC}`;
 export const rewrittenBody = (heading) => `改寫過的${heading}。`;
