@@ -56,6 +56,11 @@ test("a number that the host gave passes in any spelling, and a wrong one does n
     ]);
 });
 
+test("the host's shorthand passes in either reading", () => {
+    const host = "2024.8.15 花1.5w買了 65W 的充電器";
+    assert.deepEqual(unsourced(host, "2024年八月十五號，花一萬五，六十五瓦。"), []);
+});
+
 const spell = (value) => {
     const group = (part) =>
         Array.from(String(part).padStart(4, "0"), (digit, at) =>

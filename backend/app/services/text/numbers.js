@@ -89,11 +89,17 @@ export const findNumbers = (text) => {
 const roundedDown = (value) =>
     Array.from(String(Math.floor(value)), (_, places) => value - (value % 10 ** places));
 
+/** The text with shorthand that has a second reading spelt out: 1.5w, and the date 2024.8.15. */
+const speltOut = (text) =>
+    toHalfWidth(text)
+        .replace(/(?<=\d)w(?![a-z])/gi, "萬")
+        .replace(/\d{3,4}\.\d\d?\.\d\d?/g, (date) => date.replaceAll(".", "/"));
+
 /** Makes a function that lists a text's numbers that the host never gave, small counts aside. */
 export const createNumberCheck = (hostText) => {
     const clockHours = Array.from(toHalfWidth(hostText).matchAll(/(\d\d)[:：]\d\d/g));
     const exact = new Set([
-        ...findNumbers(hostText).map(({ value }) => value),
+        ...[hostText, speltOut(hostText)].flatMap(findNumbers).map(({ value }) => value),
         ...clockHours.map(([, hour]) => hour % 12 || 12),
     ]);
     const rough = new Set([...exact, ...[...exact].flatMap(roundedDown)]);
