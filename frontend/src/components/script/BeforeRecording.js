@@ -49,7 +49,7 @@ const BeforeRecording = ({ episodeId, onShow }) => {
                 >
                     <Icon name={ICONS[kind]} tone={MARK_TONES[kind]} />
                     <View className="flex-1">
-                        <AppText numberOfLines={1}>{text}</AppText>
+                        <AppText numberOfLines={2}>{text}</AppText>
                         <AppText variant="caption" tone="muted">
                             {`${outline.section(at + 1)} · ${review.looseEnds[kind]}`}
                         </AppText>
