@@ -25,8 +25,9 @@ async function* batchesOf(response) {
     const parser = createParser({
         onEvent: ({ data }) => data.startsWith("[DONE]") || batch.push(JSON.parse(data)),
     });
-    for await (const text of response.body.pipeThrough(new TextDecoderStream())) {
-        parser.feed(text);
+    const decoder = new TextDecoder();
+    for await (const bytes of response.body) {
+        parser.feed(decoder.decode(bytes, { stream: true }));
         yield batch.splice(0);
     }
 }
