@@ -1,6 +1,5 @@
 import { View } from "react-native";
 import Sortable from "react-native-sortables";
-import { useIsOnTop } from "../../hooks/useIsOnTop";
 import { useStrings } from "../../hooks/useStrings";
 import AppText from "./AppText";
 import Icon from "./Icon";
@@ -18,7 +17,6 @@ const keyOfItem = ({ id }) => id;
 const ReorderList = ({ items, nameOf, renderBody, onMove, onRemove }) => {
     const { list } = useStrings();
     const { scrollRef } = usePage();
-    const isOnTop = useIsOnTop();
 
     const renderItem = ({ item, index }) => {
         const name = nameOf(index + 1);
@@ -75,8 +73,6 @@ const ReorderList = ({ items, nameOf, renderBody, onMove, onRemove }) => {
             activeItemScale={1.02}
             overDrag="vertical"
             rowGap={8}
-            // It runs on every frame, which would slow the Script and the Studio above this screen.
-            autoScrollEnabled={isOnTop}
             scrollableRef={scrollRef}
             itemEntering={null}
             itemExiting={null}
