@@ -5,6 +5,5 @@ const CLOSING = /<\/think(?:ing)?>/;
 export const answerOf = (reply) => {
     const parts = reply.split(CLOSING);
     const answer = parts.at(-1);
-    if (OPENING.test(answer) || "<thinking>".startsWith(answer.trim())) return "";
-    return "<think>".startsWith(answer.trim()) ? "" : answer;
+    return OPENING.test(answer) || "<thinking>".startsWith(answer.trim()) ? "" : answer;
 };

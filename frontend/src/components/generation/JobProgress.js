@@ -1,12 +1,13 @@
-import { countSpoken, CHARS_PER_MINUTE, DEFAULT_MINUTES } from "@youliao/contract";
+import { countSpoken, CHARS_PER_MINUTE } from "@youliao/contract";
 import { useEffect, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { COLORS } from "../../constants/theme";
+import { getBackground } from "../../context/edits";
 import { cancelJob } from "../../context/useJobsStore";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useRecord } from "../../hooks/useEpisode";
 import { useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
+import { useWatched } from "../../hooks/useWatched";
 import { formatClock } from "../../rules/formatting";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
@@ -37,8 +38,8 @@ const Elapsed = ({ since }) => {
 
 const ScriptSteps = ({ episodeId, step, liveText }) => {
     const { generation } = useStrings();
-    const minutes = useRecord(episodeId, "background", (data) => data?.targetMinutes);
-    const target = (minutes ?? DEFAULT_MINUTES) * CHARS_PER_MINUTE;
+    const minutes = useWatched(() => getBackground(episodeId).targetMinutes);
+    const target = minutes * CHARS_PER_MINUTE;
     const written = step === "script" ? countSpoken(Object.values(liveText).join("")) : 0;
     const percent = Math.round(100 * (STEP_STARTS[step] + 0.5 * Math.min(1, written / target)));
     const at = STEPS.indexOf(step);
