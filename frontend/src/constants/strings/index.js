@@ -1,5 +1,30 @@
-import { en } from "./en";
-import { zhHant } from "./zhHant";
+import * as background from "./background";
+import * as causes from "./causes";
+import * as controls from "./controls";
+import * as generation from "./generation";
+import * as library from "./library";
+import * as outline from "./outline";
+import * as script from "./script";
+import * as settings from "./settings";
+import * as shared from "./shared";
+import * as showNotes from "./showNotes";
+import * as studio from "./studio";
+
+const AREAS = [
+    background,
+    causes,
+    controls,
+    generation,
+    library,
+    outline,
+    script,
+    settings,
+    shared,
+    showNotes,
+    studio,
+];
+
+const tableOf = (language) => Object.assign({}, ...AREAS.map((area) => area[language]));
 
 /** One table for each of `LANGUAGES`. An entry is a string, or a function that makes one. */
-export const STRINGS = { "zh-Hant": zhHant, en };
+export const STRINGS = { "zh-Hant": tableOf("zhHant"), en: tableOf("en") };

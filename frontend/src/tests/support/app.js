@@ -3,8 +3,9 @@ import path from "node:path";
 import { AppState } from "react-native";
 import { disk } from "../mocks/disk";
 import { wipeMemory } from "../mocks/memory";
+import { STRINGS } from "../../constants/strings";
 
-export { zhHant as zh } from "../../constants/strings/zhHant";
+export const zh = STRINGS["zh-Hant"];
 
 const ROUTES = path.join(__dirname, "../../../app");
 
