@@ -12,6 +12,7 @@ const MESSAGES = {
     model_refused: "The model declined to write this.",
     model_cut_short: "The model's reply was cut short.",
     model_empty: "The model's reply was empty.",
+    model_hollow: "The model's reply was far too short, or repeated itself.",
     model_wrong_shape: "The model's reply was not in the shape that was asked for.",
     model_wrong_language: "The model's reply was not in Chinese.",
     model_busy: "The model is busy.",

@@ -1,19 +1,17 @@
 import * as schemas from "./schemas.js";
 
-/** The relay's POST calls. One that `streams` answers in NDJSON when asked to. */
+/** The relay's POST calls. Each answers in NDJSON when asked to. */
 export const CALLS = {
     outline: { path: "/outline", request: schemas.outlineRequest, reply: schemas.outlineSchema },
     script: {
         path: "/script",
         request: schemas.scriptRequest,
         reply: schemas.scriptSchema,
-        streams: true,
     },
     section: {
         path: "/script/section",
         request: schemas.sectionRequest,
         reply: schemas.sectionReply,
-        streams: true,
     },
     bland: { path: "/bland", request: schemas.blandRequest, reply: schemas.blandReply },
     showNotes: {
@@ -36,6 +34,7 @@ export const ERROR_STATUS = {
     model_refused: 502,
     model_cut_short: 502,
     model_empty: 502,
+    model_hollow: 502,
     model_wrong_shape: 502,
     model_wrong_language: 502,
     model_busy: 503,

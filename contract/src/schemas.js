@@ -17,13 +17,22 @@ const text = (max) =>
 const filledText = (max) =>
     text(max).refine(isFilled, BLANK).meta({ minLength: 1, maxLength: max });
 
+/** A list whose texts share one limit. */
+const sharing = (max, list, textOf) =>
+    list.refine((items) => countTyped(items.map(textOf).join("")) <= max, tooLong(max));
+
 const mode = z.enum(MODES);
 const sectionIndex = z
     .int()
     .min(0)
-    .max(LIMITS.maxSections - 1);
+    .max(LIMITS.scriptSections - 1);
 
 export const titleSchema = filledText(LIMITS.title);
+
+const answer = z.object({ question: text(LIMITS.passageText), answer: text(LIMITS.answer) });
+const fixedLine = text(LIMITS.fixedLine).describe(
+    "The caller places it word for word. The writer leaves room and does not repeat it.",
+);
 
 export const backgroundSchema = z
     .object({
@@ -34,6 +43,15 @@ export const backgroundSchema = z
         avoid: text(LIMITS.field),
         hostPersona: text(LIMITS.field),
         targetMinutes: z.literal(TARGET_MINUTES),
+        notes: sharing(LIMITS.notes, z.array(z.string()).max(LIMITS.noteItems), String),
+        answers: sharing(
+            LIMITS.answers,
+            z.array(answer).max(LIMITS.answerItems),
+            (item) => item.question + item.answer,
+        ),
+        opening: fixedLine,
+        signOff: fixedLine,
+        sponsor: fixedLine,
     })
     .partial();
 
@@ -43,29 +61,44 @@ export const outlineSchema = z.object({
     forWhom: filledText(LIMITS.outlineLine),
     takeaway: filledText(LIMITS.outlineLine),
     claim: filledText(LIMITS.outlineLine),
+    thread: text(LIMITS.outlineLine).optional().describe("What the episode opens and closes on."),
     sections: z
         .array(
             z.object({
                 heading: filledText(LIMITS.heading),
+                minutes: z.number().positive().max(60).optional(),
                 points: z.array(text(LIMITS.point)).max(LIMITS.points),
             }),
         )
         .min(LIMITS.minSections)
         .max(LIMITS.maxSections),
+    shortfall: text(LIMITS.outlineLine)
+        .optional()
+        .describe("Present when the material is too thin for the chosen length."),
+    questions: z
+        .array(z.object({ sectionIndex, question: filledText(LIMITS.passageText) }))
+        .max(LIMITS.questions)
+        .optional()
+        .describe("What only the host can answer."),
 });
 
 const scriptSection = z.object({ heading: text(LIMITS.heading), body: z.string() });
 
+const hostText = z
+    .string()
+    .optional()
+    .describe("What the host typed, pasted or instructed for this section. It counts as true.");
+
+const sectionList = (section) =>
+    sharing(LIMITS.script, z.array(section).max(LIMITS.scriptSections), ({ body }) => body);
+
 /** A script whose sections may all have been emptied, as when one is about to be regenerated. */
 const editedScript = z.object({
-    sections: z
-        .array(scriptSection)
-        .min(1)
-        .max(LIMITS.maxSections)
-        .refine(
-            (sections) => countTyped(sections.map(({ body }) => body).join("")) <= LIMITS.script,
-            tooLong(LIMITS.script),
-        ),
+    sections: sharing(
+        LIMITS.hostText,
+        sectionList(scriptSection.extend({ hostText })).min(1),
+        (section) => section.hostText ?? "",
+    ),
 });
 
 export const scriptSchema = editedScript.refine(
@@ -84,6 +117,9 @@ const passage = z.object({
         .enum(["generic", "invented", "avoid", "missing", "repeated", "wording"])
         .optional()
         .describe("What is wrong. Without it, the passage counts as generic."),
+    replacement: text(LIMITS.passageText)
+        .optional()
+        .describe("A line edit: what to say in place of the quote. Empty means to cut it."),
 });
 const passages = z.array(passage).max(LIMITS.passages);
 
@@ -105,18 +141,32 @@ export const outlineRequest = z.object({ ...episodeBrief, mode: mode.optional() 
 export const scriptRequest = z
     .object({
         ...episodeBrief,
-        outline: outlineSchema,
+        outline: outlineSchema.optional().describe("Needed except for a rewrite."),
+        written: sectionList(scriptSection)
+            .optional()
+            .describe("The first sections, from a broken stream. The writer goes on after them."),
         script: scriptSchema.optional().describe("With `feedback`: the draft to rewrite."),
         feedback: passages.optional(),
+    })
+    .refine(({ outline, script, feedback }) => outline || (script && feedback), {
+        path: ["outline"],
+        message: "is needed, except with script and feedback",
+    })
+    .refine(({ outline, written = [] }) => written.length <= (outline?.sections.length ?? 0), {
+        path: ["written"],
+        message: "must not have more sections than outline",
     })
     .refine(pointsAtSection, { path: ["feedback"], message: "must point at sections of script" });
 
 export const sectionRequest = z
     .object({
         ...episodeBrief,
-        outline: outlineSchema,
+        outline: outlineSchema.optional(),
         script: editedScript,
         index: sectionIndex,
+        instruction: text(LIMITS.instruction)
+            .optional()
+            .describe("How to rewrite it. Facts in it count as the host's."),
         feedback: passages.optional(),
     })
     .refine(({ script, index }) => index < script.sections.length, {
@@ -147,9 +197,27 @@ export const showNotesReply = z.object({ body: filledText(LIMITS.showNotes) });
 export const healthReply = z.object({ status: z.literal("ok"), standIn: z.boolean() });
 export const errorReply = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
 
-/** One line of a streamed reply. The `text` lines of one index join to that section's body. */
+const event = (type, description, fields) =>
+    z.object({ type: z.literal(type), ...fields }).describe(description);
+
+/** One line of a streamed reply. `readEvent` folds them into what has arrived. */
 export const streamLine = z.discriminatedUnion("type", [
-    z.object({ type: z.literal("text"), index: sectionIndex, text: z.string() }),
-    z.object({ type: z.literal("done"), result: z.unknown() }),
-    errorReply.extend({ type: z.literal("error") }),
+    event("progress", "The model is still working."),
+    event("outline", "The outline so far.", {
+        outline: z.object({
+            ...outlineSchema.partial().shape,
+            sections: z.array(outlineSchema.shape.sections.element),
+        }),
+    }),
+    event("text", "More of a section's body, or of the show notes at index 0.", {
+        index: sectionIndex,
+        text: z.string(),
+    }),
+    event("whole", "That section is finished.", { index: sectionIndex }),
+    event("restart", "That text is void, and will be written again.", { index: sectionIndex }),
+    event("verdict", "The check so far. Its score is final; line edits follow.", {
+        check: blandReply,
+    }),
+    event("done", "The reply, as the call returns it in plain JSON.", { result: z.unknown() }),
+    event("error", "The call failed.", errorReply.shape),
 ]);

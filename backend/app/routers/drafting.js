@@ -25,7 +25,7 @@ const supervise = (reply, timeoutMs, work) =>
 const sendLines = (request, reply, run) => {
     const lines = new PassThrough();
     const send = (line) => lines.writable && lines.write(`${JSON.stringify(line)}\n`);
-    run((index, text) => send({ type: "text", index, text }))
+    run(send)
         .then(
             (result) => send({ type: "done", result }),
             (cause) => send({ type: "error", error: reportFailure(request, cause).error }),
@@ -34,10 +34,10 @@ const sendLines = (request, reply, run) => {
     return reply.type(`${NDJSON}; charset=utf-8`).header("x-accel-buffering", "no").send(lines);
 };
 
-const schemaOf = (name, { request, reply, streams }) => {
+const schemaOf = (name, { request, reply }) => {
     const content = {
         "application/json": { schema: reply },
-        ...(streams && { [NDJSON]: { schema: streamLine } }),
+        [NDJSON]: { schema: streamLine },
     };
     return {
         operationId: name,
@@ -52,14 +52,14 @@ export const draftingRouter = async (app, { config, writer }) => {
 
     for (const [name, call] of Object.entries(CALLS)) {
         app.post(call.path, { schema: schemaOf(name, call) }, (request, reply) => {
-            const run = (onText) =>
+            const run = (emit) =>
                 supervise(reply, config.timeoutMs, async (signal) => {
-                    const result = await writer[name](request.body, { signal, onText });
+                    const result = await writer[name](request.body, { signal, emit });
                     const { data, success } = call.reply.safeParse(result);
                     if (!success) throw new RelayError("model_wrong_shape");
                     return data;
                 });
-            const wantsLines = call.streams && request.headers.accept?.includes(NDJSON);
+            const wantsLines = request.headers.accept?.includes(NDJSON);
             return wantsLines ? sendLines(request, reply, run) : run(() => {});
         });
     }

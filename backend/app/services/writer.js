@@ -7,7 +7,7 @@ import { regenerateSection, rewriteScript } from "./script/revise.js";
 import { writeShowNotes } from "./showNotes.js";
 
 /**
- * The relay's five calls on a real model. Each takes a validated request and `{signal, onText}`.
+ * The relay's five calls on a real model. Each takes a validated request and `{signal, emit}`.
  *
  * @param {import("./model/chatModel.js").Model} model
  * @param {{maxModelCalls: number}} limits
@@ -16,8 +16,8 @@ export const createWriter = (model, limits) => {
     const ask = createAsker(model, limits);
     const asCall =
         (step) =>
-        (request, { signal, onText }) =>
-            step(request, { ask, signal, onText, brief: readBrief(request) });
+        (request, { signal, emit }) =>
+            step(request, { ask, signal, emit, brief: readBrief(request) });
 
     return {
         standIn: false,

@@ -5,10 +5,6 @@ import { z } from "zod";
 import { RelayError } from "../../errors.js";
 import { answerOf } from "./reasoning.js";
 
-const REFUSAL =
-    /^\s*(?:(?:很|非常)?(?:抱歉|對不起|对不起)|作[為为].{0,6}(?:AI|人工智|語言模型|语言模型)|我(?:無法|无法|不能)).{0,30}?(?:協助|协助|提供|撰寫|撰写|生成|產生|完成|處理|处理|幫你|帮你|幫您|請求|请求)|^\s*(?:I'm sorry|I am sorry|Sorry|I can(?:no|'|’)t)/is;
-const LONGEST_REFUSAL = 150;
-
 /** English words inside Chinese are fine: it is the bulk of the text that must be Han. */
 export const requireChinese = (text) => {
     const units = countSpoken(text);
@@ -40,31 +36,37 @@ const toJsonSchema = (schema) => {
 export const createAsker = (model, { maxModelCalls }) => {
     const inTurn = pLimit(maxModelCalls);
 
-    const complete = async ({ onChunk, ...call }) => {
+    const complete = async ({ onChunk, onRestart, ...call }) => {
         call.signal.throwIfAborted();
         let reply = "";
         let answering = false;
+        let answered = "";
         let finish;
         for await (const { text, finishReason } of model.stream(call)) {
             finish = finishReason ?? finish;
             if (!text) continue;
             reply += text;
+            if (answering && !answerOf(reply).endsWith(answered + text)) {
+                answering = false;
+                onRestart?.();
+            }
             const fresh = answering ? text : answerOf(reply);
             answering = fresh !== "";
+            answered = answerOf(reply);
             if (answering) onChunk?.(fresh);
         }
         return { answer: answerOf(reply), finish };
     };
 
-    /** `onChunk` gets the answer as it arrives. Only a broken reply is an error. */
+    /**
+     * `onChunk` gets the answer as it arrives, and stops the model by throwing. `onRestart` says
+     * that the chunks so far were reasoning after all. Only a broken reply is an error.
+     */
     const text = async (call) => {
         const { answer, finish } = await inTurn(complete, call);
         if (finish === "content_filter") throw new RelayError("model_refused");
         if (finish !== "stop") throw new RelayError("model_cut_short");
         if (!answer) throw new RelayError("model_empty");
-        if (countSpoken(answer) < LONGEST_REFUSAL && REFUSAL.test(answer)) {
-            throw new RelayError("model_refused");
-        }
         return answer;
     };
 

@@ -11,7 +11,7 @@ const PARAGRAPH_CHARS = 80;
  *
  * @param {{index: number, count: number, heading: string, chars: number}} place
  */
-export const writeSection = async (prompt, view, place, { ask, brief, signal, onText }) => {
+export const writeSection = async (prompt, view, place, { ask, brief, signal, emit }) => {
     const { index, count, heading, chars } = place;
     const paragraphs = Math.max(2, Math.round(chars / PARAGRAPH_CHARS));
     const messages = renderPrompt(prompt, {
@@ -29,7 +29,7 @@ export const writeSection = async (prompt, view, place, { ask, brief, signal, on
     });
 
     const tidier = createTidier(brief.toTraditional, heading);
-    const pass = (text) => text && onText(index, text);
+    const pass = (text) => text && emit({ type: "text", index, text });
     const reply = await ask.text({
         messages,
         maxTokens: chars * 3 + 400,

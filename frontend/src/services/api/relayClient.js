@@ -4,7 +4,6 @@ import { IS_RELEASE, RELAY_TIMEOUT_MS, RELAY_URL } from "../../constants/build";
 import { RelayError } from "./RelayError";
 import { createStreamReader, parseJson } from "./streamReader";
 
-const JSON_TYPE = "application/json";
 const RETRY_PAUSE_MS = 500;
 
 const http = create({
@@ -47,8 +46,8 @@ const attempt = async (call, data, { signal, onText = () => {}, isUsable = () =>
             method: "post",
             url: call.path,
             data,
-            headers: { Accept: call.streams ? NDJSON : JSON_TYPE },
-            ...(call.streams && { onDownloadProgress }),
+            headers: { Accept: NDJSON },
+            onDownloadProgress,
         },
         signal,
     ).finally(() => {
