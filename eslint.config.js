@@ -16,6 +16,7 @@ const zones = [
         "app",
         "src/components",
         "src/hooks",
+        "src/actions",
         "src/context",
         "src/services",
         "src/rules",

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Breakdown from "../src/components/Breakdown";
 import DialogHost from "../src/components/ui/DialogHost";
 import { COLORS } from "../src/constants/theme";
-import { launch } from "../src/context/useLaunchStore";
+import { launch } from "../src/actions/launch";
 import { useLaunch } from "../src/hooks/useLaunch";
 import { useStrings } from "../src/hooks/useStrings";
 

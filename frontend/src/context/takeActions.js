@@ -1,9 +1,8 @@
 import { MAX_TAKE_NAME, toFileName } from "../rules/takes";
 import { copyAudioOut } from "../services/audio/takeFiles";
-import { askToDelete } from "./deletion";
 import { renameRecording } from "./recordings";
 import { deleteTake } from "./takeRecovery";
-import { askForText } from "./useDialogStore";
+import { askForText, askToDelete } from "./useDialogStore";
 import { getEpisode } from "./useLibraryStore";
 import { playTake, stopPlaying, usePlaybackStore } from "./usePlaybackStore";
 import { showNotice } from "./useRecorderStore";

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { getStrings } from "./useSettingsStore";
 
 /** The one dialog that is open, if any. */
 export const useDialogStore = create(() => ({ dialog: null, serial: 0 }));
@@ -26,6 +27,9 @@ const openDialog = (dialog) =>
  * @returns {Promise<boolean>}
  */
 export const askToConfirm = async (dialog) => (await openDialog(dialog)) !== null;
+
+export const askToDelete = (title, message) =>
+    askToConfirm({ icon: "trash", title, message, confirmLabel: getStrings().common.delete });
 
 /**
  * Asks for one line of text that is not blank, as `askToConfirm` with a field.

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { Keyboard } from "react-native";
-import { fileAllAnswers } from "../context/edits";
-import { requestGeneration } from "../context/generation";
+import { fileAllAnswers } from "../actions/edits";
+import { requestGeneration } from "../actions/generation";
 import { setAwaitingPurchase, useJobsStore } from "../context/useJobsStore";
 import { TASKS } from "../rules/tasks";
 import { GROUP_SCREENS, openEpisodeScreen } from "./navigation";

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useRef, useState } from "react";
-import { explainRefusal } from "../context/generation";
+import { explainRefusal } from "../actions/generation";
 import { announceChange, KEYSTROKE } from "../context/redraws";
 import { tell } from "../context/useDialogStore";
 import {

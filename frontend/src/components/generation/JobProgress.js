@@ -2,7 +2,7 @@ import { countSpoken, CHARS_PER_MINUTE } from "@youliao/contract";
 import { useEffect, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { COLORS } from "../../constants/theme";
-import { getBackground } from "../../context/edits";
+import { getBackground } from "../../actions/edits";
 import { cancelJob } from "../../context/useJobsStore";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useJob } from "../../hooks/useJob";

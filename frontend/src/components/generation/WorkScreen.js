@@ -1,5 +1,5 @@
-import { askToDelete } from "../../context/deletion";
-import { deleteWork, restorePrevious } from "../../context/edits";
+import { askToDelete } from "../../context/useDialogStore";
+import { deleteWork, restorePrevious } from "../../actions/edits";
 import { useRecord } from "../../hooks/useEpisode";
 import { groupOf, useFailure, useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";

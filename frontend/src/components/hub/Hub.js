@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { View } from "react-native";
-import { confirmEpisodeDeletion, deleteEpisode } from "../../context/deletion";
+import { confirmEpisodeDeletion, deleteEpisode } from "../../actions/deletion";
 import { useEpisode } from "../../hooks/useEpisode";
 import { useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";

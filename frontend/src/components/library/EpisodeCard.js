@@ -1,7 +1,7 @@
 import { memo, useRef } from "react";
 import { Pressable, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
-import { confirmEpisodeDeletion, deleteEpisode } from "../../context/deletion";
+import { confirmEpisodeDeletion, deleteEpisode } from "../../actions/deletion";
 import { openEpisodeScreen } from "../../hooks/navigation";
 import { useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";

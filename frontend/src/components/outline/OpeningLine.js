@@ -1,6 +1,6 @@
 import { isFilled, LIMITS } from "@youliao/contract";
 import { View } from "react-native";
-import { editOutline } from "../../context/edits";
+import { editOutline } from "../../actions/edits";
 import { KEYSTROKE } from "../../context/redraws";
 import { useRecord } from "../../hooks/useEpisode";
 import { useStrings } from "../../hooks/useStrings";

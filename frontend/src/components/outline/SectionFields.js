@@ -1,7 +1,7 @@
 import { LIMITS } from "@youliao/contract";
 import { memo, useState } from "react";
 import { View } from "react-native";
-import { editOutlineSection } from "../../context/edits";
+import { editOutlineSection } from "../../actions/edits";
 import { KEYSTROKE } from "../../context/redraws";
 import { useSection } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";

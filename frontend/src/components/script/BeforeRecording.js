@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Pressable, View } from "react-native";
-import { confirmNumber } from "../../context/edits";
+import { confirmNumber } from "../../actions/edits";
 import { getRecord } from "../../context/useRecordsStore";
 import { useRecord } from "../../hooks/useEpisode";
 import { useStrings } from "../../hooks/useStrings";

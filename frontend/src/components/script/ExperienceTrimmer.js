@@ -1,7 +1,7 @@
 import { countTyped, LIMITS } from "@youliao/contract";
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
-import { savedForm } from "../../context/savedForm";
+import { savedForm } from "../../actions/savedForm";
 import { useStrings } from "../../hooks/useStrings";
 import { useWatched } from "../../hooks/useWatched";
 import BackgroundField from "../background/BackgroundField";

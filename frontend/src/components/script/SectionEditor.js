@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
-import { typeInSection } from "../../context/edits";
+import { typeInSection } from "../../actions/edits";
 import { useSection } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";
 import { looseEnds, standingPassages } from "../../rules/review";

@@ -1,7 +1,7 @@
 import { memo, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import { fileAnswers, typeAnswer } from "../../context/edits";
+import { fileAnswers, typeAnswer } from "../../actions/edits";
 import { useRecord } from "../../hooks/useEpisode";
 import { generate } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";

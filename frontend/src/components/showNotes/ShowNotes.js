@@ -1,5 +1,5 @@
 import { LIMITS } from "@youliao/contract";
-import { typeShowNotes } from "../../context/edits";
+import { typeShowNotes } from "../../actions/edits";
 import { getRecord } from "../../context/useRecordsStore";
 import { useCopy } from "../../hooks/useCopy";
 import { useRecord } from "../../hooks/useEpisode";

@@ -1,15 +1,12 @@
 import { eraseEpisode, eraseEverything } from "../services/storage/episodes";
-import { askToConfirm, tell } from "./useDialogStore";
-import { cancelJob, useJobsStore } from "./useJobsStore";
-import { loadStoredState } from "./useLaunchStore";
-import { getEpisode, unlistEpisode, useLibraryStore } from "./useLibraryStore";
-import { resetCount } from "./useQuotaStore";
-import { forgetRecords, useRecordsStore } from "./useRecordsStore";
-import { flushSaves } from "./useSaveStore";
-import { getStrings } from "./useSettingsStore";
-
-export const askToDelete = (title, message) =>
-    askToConfirm({ icon: "trash", title, message, confirmLabel: getStrings().common.delete });
+import { askToDelete, tell } from "../context/useDialogStore";
+import { cancelJob, useJobsStore } from "../context/useJobsStore";
+import { getEpisode, unlistEpisode, useLibraryStore } from "../context/useLibraryStore";
+import { resetCount } from "../context/useQuotaStore";
+import { forgetRecords, useRecordsStore } from "../context/useRecordsStore";
+import { flushSaves } from "../context/useSaveStore";
+import { getStrings } from "../context/useSettingsStore";
+import { loadStoredState } from "./launch";
 
 const reportFailure = () => {
     tell({ icon: "alert-circle", ...getStrings().storage.deleteFailed });

@@ -4,20 +4,20 @@ import { prepareRequest, TASKS } from "../rules/tasks";
 import { newId } from "../services/ids";
 import { getBackground } from "./edits";
 import { RUNNERS } from "./jobRunners";
-import { askToConfirm, tell } from "./useDialogStore";
-import { getJob, selectRunningIds, setFailure, setJob, useJobsStore } from "./useJobsStore";
-import { getEpisode, selectHeldIds, useLibraryStore } from "./useLibraryStore";
-import { countGeneration, useQuotaStore } from "./useQuotaStore";
+import { askToConfirm, tell } from "../context/useDialogStore";
+import { getJob, selectRunningIds, setFailure, setJob, useJobsStore } from "../context/useJobsStore";
+import { getEpisode, selectHeldIds, useLibraryStore } from "../context/useLibraryStore";
+import { countGeneration, useQuotaStore } from "../context/useQuotaStore";
 import {
     changeRecord,
     getRecord,
     loadRecords,
     selectIsUnreadable,
     useRecordsStore,
-} from "./useRecordsStore";
-import { identifyRelay, useRelayStore } from "./useRelayStore";
-import { flushSaves } from "./useSaveStore";
-import { getStrings } from "./useSettingsStore";
+} from "../context/useRecordsStore";
+import { identifyRelay, useRelayStore } from "../context/useRelayStore";
+import { flushSaves } from "../context/useSaveStore";
+import { getStrings } from "../context/useSettingsStore";
 
 const workOf = (episodeId) => ({
     title: getEpisode(episodeId).title,

@@ -11,7 +11,7 @@ import { callRelay } from "../services/api/relayClient";
 import { reachVerdict, writeDraft } from "../services/drafting/scriptDrafting";
 import { newId } from "../services/ids";
 import { changeBackground } from "./edits";
-import { getRecord } from "./useRecordsStore";
+import { getRecord } from "../context/useRecordsStore";
 
 // What each kind of task does. A runner gets its `job`: the task, its first `request`, the `work`
 // as it stood at the start, and functions that do nothing once the job has been cancelled.

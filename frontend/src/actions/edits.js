@@ -6,10 +6,10 @@ import { withoutNote } from "../rules/review";
 import { changeSection, findSection, withTypedBody } from "../rules/script";
 import { swapVersions } from "../rules/versions";
 import { newId } from "../services/ids";
-import { KEYSTROKE } from "./redraws";
-import { setFailure } from "./useJobsStore";
-import { changeRecord, discardRecord, getRecord } from "./useRecordsStore";
-import { flushSaves } from "./useSaveStore";
+import { KEYSTROKE } from "../context/redraws";
+import { setFailure } from "../context/useJobsStore";
+import { changeRecord, discardRecord, getRecord } from "../context/useRecordsStore";
+import { flushSaves } from "../context/useSaveStore";
 
 // The host's changes to an episode's records. Each is saved within a second.
 
