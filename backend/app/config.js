@@ -35,6 +35,7 @@ const relaySettings = z.object({
     RELAY_ALLOWED_ORIGINS: origins.default([]),
     RELAY_TRUST_PROXY: proxies.default(false),
     RELAY_TIMEOUT_SECONDS: whole(1, 86400).default(CALL_TIMEOUT_MS / 1000),
+    RELAY_MAX_REQUEST_SECONDS: whole(1, 1e6).optional(),
 });
 
 const modelSettings = z.object({
@@ -61,6 +62,8 @@ const parseSettings = (schema, env) => {
 
 export const readConfig = (env) => {
     const settings = parseSettings(relaySettings, env);
+    const maxRequestSeconds =
+        settings.RELAY_MAX_REQUEST_SECONDS ?? Math.max(3600, 8 * settings.RELAY_TIMEOUT_SECONDS);
     return {
         port: settings.RELAY_PORT,
         host: settings.RELAY_HOST,
@@ -70,6 +73,7 @@ export const readConfig = (env) => {
         allowedOrigins: settings.RELAY_ALLOWED_ORIGINS,
         trustProxy: settings.RELAY_TRUST_PROXY,
         timeoutMs: settings.RELAY_TIMEOUT_SECONDS * 1000,
+        maxRequestMs: maxRequestSeconds * 1000,
     };
 };
 

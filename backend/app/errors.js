@@ -1,10 +1,10 @@
-import { ERROR_STATUS } from "@youliao/contract";
+import { BODY_LIMIT_BYTES, ERROR_STATUS } from "@youliao/contract";
 
 const MESSAGES = {
     invalid_request: "The request is not the JSON object that this call takes.",
     origin_not_allowed: "This browser origin may not call the relay.",
     not_found: "The relay has no such call.",
-    too_large: "The request is larger than 256 KB.",
+    too_large: `The request is larger than ${BODY_LIMIT_BYTES / 2 ** 20} MB.`,
     rate_limited: "Too many requests from this address. Try again in a minute.",
     daily_limit: "The relay has reached its limit for today.",
     internal: "The relay failed.",
@@ -16,7 +16,7 @@ const MESSAGES = {
     model_wrong_shape: "The model's reply was not in the shape that was asked for.",
     model_wrong_language: "The model's reply was not in Chinese.",
     model_busy: "The model is busy.",
-    model_timeout: "The model did not finish in time.",
+    model_timeout: "The model stopped making progress, or did not finish in time.",
 };
 
 /** A failure in the relay's own words, safe to log and to send: it never holds the host's text. */

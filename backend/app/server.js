@@ -1,3 +1,4 @@
+import { BODY_LIMIT_BYTES } from "@youliao/contract";
 import Fastify from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { RelayError } from "./errors.js";
@@ -6,7 +7,6 @@ import { sendFailure } from "./routers/failures.js";
 import { guardOrigins } from "./routers/guards.js";
 import { healthRouter } from "./routers/health.js";
 
-const BODY_LIMIT_BYTES = 256 * 1024;
 const UPLOAD_TIMEOUT_MS = 30_000;
 
 /**

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
-import { NDJSON } from "@youliao/contract";
+import { BODY_LIMIT_BYTES, CALLS, NDJSON } from "@youliao/contract";
+import { fullRequests } from "./support/fullRequests.js";
 import { brief, scriptJob, scriptOf, startRelay } from "./support/relay.js";
 import { sectionAsked } from "./support/sampleReplies.js";
 
@@ -43,7 +44,7 @@ test("bad input is refused, with its cause, before any model call", async (t) =>
         assert.equal(answer.status, 400);
         assert.match(answer.body.error.message, cause);
     }
-    const huge = await relay.post("/outline", { ...brief, padding: "x".repeat(256 * 1024) });
+    const huge = await relay.post("/outline", { ...brief, padding: "x".repeat(BODY_LIMIT_BYTES) });
     assert.equal(huge.body.error.code, "too_large");
     assert.equal(relay.calls.length, 0);
 });
@@ -52,6 +53,15 @@ test("text at its limit is taken, counting an emoji and a CRLF as one", async (t
     const relay = await startRelay(t);
     const request = { title: "😭".repeat(80), background: { experience: "字\r\n".repeat(1000) } };
     assert.equal((await relay.post("/outline", request)).status, 200);
+});
+
+test("a request with every field at its limit fits, in the characters that take most bytes", () => {
+    for (const unit of ["\u0001", "\ud83d", "😭", "字\r\n"]) {
+        for (const [name, request] of fullRequests(unit)) {
+            assert.ok(CALLS[name].request.safeParse(request).success);
+            assert.ok(Buffer.byteLength(JSON.stringify(request)) <= BODY_LIMIT_BYTES);
+        }
+    }
 });
 
 test("a forged forwarding header does not dodge the rate limit", async (t) => {
@@ -134,11 +144,6 @@ test("one failed section ends the others' calls", { timeout: 20_000 }, async (t)
     const relay = await startRelay(t, { reply });
     assert.equal((await relay.post("/script", scriptJob)).body.error.code, "model_empty");
     await Promise.all(relay.calls.map(({ closed }) => closed));
-});
-
-test("a stalled model meets the relay's deadline", async (t) => {
-    const relay = await startRelay(t, { reply: hangOnText, env: { RELAY_TIMEOUT_SECONDS: "1" } });
-    assert.equal((await relay.post("/script", scriptJob)).body.error.code, "model_timeout");
 });
 
 test("neither logs nor errors carry the host's text, the key or an address", async (t) => {

@@ -52,6 +52,7 @@ test("the guards are on by default", () => {
         allowedOrigins: [],
         trustProxy: false,
         timeoutMs: 90_000,
+        maxRequestMs: 3_600_000,
     });
 });
 

@@ -6,14 +6,14 @@ import { reportFailure } from "./failures.js";
 import { guardSpending } from "./guards.js";
 
 /**
- * Runs work under a signal that fires at the deadline, when the client leaves, and when the work
- * ends, so that one failed section stops the others.
+ * Runs work under a signal that fires at the overall cap, when the client leaves, and when the work
+ * ends, so that one failed model call stops the others.
  */
-const supervise = (reply, timeoutMs, work) =>
+const supervise = (reply, maxRequestMs, work) =>
     new Promise((resolve, reject) => {
         const controller = new AbortController();
         setMaxListeners(0, controller.signal);
-        const deadline = setTimeout(() => reject(new RelayError("model_timeout")), timeoutMs);
+        const deadline = setTimeout(() => reject(new RelayError("model_timeout")), maxRequestMs);
         const stop = () => {
             clearTimeout(deadline);
             controller.abort();
@@ -53,7 +53,7 @@ export const draftingRouter = async (app, { config, writer }) => {
     for (const [name, call] of Object.entries(CALLS)) {
         app.post(call.path, { schema: schemaOf(name, call) }, (request, reply) => {
             const run = (emit) =>
-                supervise(reply, config.timeoutMs, async (signal) => {
+                supervise(reply, config.maxRequestMs, async (signal) => {
                     const result = await writer[name](request.body, { signal, emit });
                     const { data, success } = call.reply.safeParse(result);
                     if (!success) throw new RelayError("model_wrong_shape");

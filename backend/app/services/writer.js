@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { readBrief } from "./brief.js";
 import { checkScript } from "./check/check.js";
 import { createAsker } from "./model/ask.js";
@@ -10,14 +11,17 @@ import { writeShowNotes } from "./showNotes.js";
  * The relay's five calls on a real model. Each takes a validated request and `{signal, emit}`.
  *
  * @param {import("./model/chatModel.js").Model} model
- * @param {{maxModelCalls: number}} limits
+ * @param {{maxModelCalls: number, timeoutMs: number}} limits
  */
-export const createWriter = (model, limits) => {
-    const ask = createAsker(model, limits);
+export const createWriter = (model, { maxModelCalls, timeoutMs }) => {
+    const inTurn = pLimit(maxModelCalls);
     const asCall =
         (step) =>
-        (request, { signal, emit }) =>
-            step(request, { ask, signal, emit, brief: readBrief(request) });
+        (request, { signal, emit }) => {
+            const onProgress = () => emit({ type: "progress" });
+            const ask = createAsker(model, { inTurn, timeoutMs, onProgress });
+            return step(request, { ask, signal, emit, brief: readBrief(request) });
+        };
 
     return {
         standIn: false,

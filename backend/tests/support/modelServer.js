@@ -18,23 +18,28 @@ const describe = (body) => {
  *
  * @param {object} [options]
  * @param {Function} [options.reply] Given `{kind, schema, prompt, body}`, returns the text, or
- *   `{text, finishReason, delta, error, hang}`, or `{status, error}`, or nothing for a sample.
+ *   `{text, reasoning, finishReason, delta, error, hang}`, or `{status, error}`, or nothing for a sample.
  * @param {{firstTokenMs: number, tokensPerSecond: number}} [options.pace] For each call.
  */
 export const startModelServer = async ({ reply = () => {}, pace } = {}) => {
     const calls = [];
 
-    const stream = async (response, { text = "", finishReason = "stop", delta, error, hang }) => {
+    const stream = async (response, answer) => {
+        const { text = "", reasoning = "", finishReason = "stop", delta, error, hang } = answer;
+        const deltas = [
+            ...tokensOf(reasoning).map((token) => ({ reasoning_content: token })),
+            ...tokensOf(text).map((content) => ({ content })),
+        ];
         const send = (choices) => response.write(`data: ${JSON.stringify({ choices })}\n\n`);
         response.writeHead(200, { "content-type": "text/event-stream" });
         const start = performance.now() + (pace?.firstTokenMs ?? 0);
-        for (const [index, content] of tokensOf(text).entries()) {
+        for (const [index, token] of deltas.entries()) {
             const wait = pace
                 ? start + (index * 1000) / pace.tokensPerSecond - performance.now()
                 : 0;
             if (wait > 0) await sleep(wait);
             if (response.destroyed) return;
-            send([{ delta: { content } }]);
+            send([{ delta: token }]);
         }
         if (hang) return;
         if (error) response.write(`data: ${JSON.stringify({ error })}\n\n`);

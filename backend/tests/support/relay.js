@@ -1,3 +1,4 @@
+import { NDJSON } from "@youliao/contract";
 import {
     createChatModel,
     createWriter,
@@ -25,8 +26,8 @@ export const scriptOf = (...bodies) => ({
 });
 
 /** The real relay over a loopback model, both closed when the test ends. */
-export const startRelay = async (t, { reply, env } = {}) => {
-    const model = await startModelServer({ reply });
+export const startRelay = async (t, { reply, env, pace } = {}) => {
+    const model = await startModelServer({ reply, pace });
     const settings = { RELAY_PORT: "0", MODEL_BASE_URL: model.url, MODEL_NAME: "sample", ...env };
     const config = readConfig(settings);
     const logs = [];
@@ -49,5 +50,10 @@ export const startRelay = async (t, { reply, env } = {}) => {
         const response = await send(...request);
         return { status: response.status, headers: response.headers, body: await response.json() };
     };
-    return { url: app.listeningOrigin, calls: model.calls, logs, send, post };
+    /** Every event of a streamed reply. */
+    const events = async (path, body) => {
+        const lines = await (await send(path, body, { headers: { accept: NDJSON } })).text();
+        return lines.trim().split("\n").map(JSON.parse);
+    };
+    return { url: app.listeningOrigin, calls: model.calls, logs, send, post, events };
 };

@@ -1,9 +1,9 @@
 import { countSpoken } from "@youliao/contract";
 import { jsonrepair } from "jsonrepair";
-import pLimit from "p-limit";
 import { z } from "zod";
 import { RelayError } from "../../errors.js";
-import { answerOf } from "./reasoning.js";
+import { createAnswerReader } from "./reasoning.js";
+import { watchedStream } from "./watch.js";
 
 /** English words inside Chinese are fine: it is the bulk of the text that must be Han. */
 export const requireChinese = (text) => {
@@ -28,34 +28,23 @@ const toJsonSchema = (schema) => {
 };
 
 /**
- * Asks a model for text or JSON, with at most `maxModelCalls` calls in flight. It never retries:
- * the app owns the one retry.
+ * Asks a model for text or JSON on behalf of one request.
  *
  * @param {import("./chatModel.js").Model} model
+ * @param {object} options
+ * @param {(work: Function) => Promise} options.inTurn Runs a call once there is room for it.
+ * @param {number} options.timeoutMs How long a call may go without progress.
+ * @param {() => void} options.onProgress
  */
-export const createAsker = (model, { maxModelCalls }) => {
-    const inTurn = pLimit(maxModelCalls);
-
+export const createAsker = (model, { inTurn, ...watch }) => {
     const complete = async ({ onChunk, onRestart, ...call }) => {
-        call.signal.throwIfAborted();
-        let reply = "";
-        let answering = false;
-        let answered = "";
+        const reader = createAnswerReader({ onChunk, onRestart });
         let finish;
-        for await (const { text, finishReason } of model.stream(call)) {
+        for await (const { text, finishReason } of watchedStream(model, call, watch)) {
             finish = finishReason ?? finish;
-            if (!text) continue;
-            reply += text;
-            if (answering && !answerOf(reply).endsWith(answered + text)) {
-                answering = false;
-                onRestart?.();
-            }
-            const fresh = answering ? text : answerOf(reply);
-            answering = fresh !== "";
-            answered = answerOf(reply);
-            if (answering) onChunk?.(fresh);
+            if (text) reader.push(text);
         }
-        return { answer: answerOf(reply), finish };
+        return { answer: reader.end(), finish };
     };
 
     /**
@@ -63,7 +52,7 @@ export const createAsker = (model, { maxModelCalls }) => {
      * that the chunks so far were reasoning after all. Only a broken reply is an error.
      */
     const text = async (call) => {
-        const { answer, finish } = await inTurn(complete, call);
+        const { answer, finish } = await inTurn(() => complete(call));
         if (finish === "content_filter") throw new RelayError("model_refused");
         if (finish !== "stop") throw new RelayError("model_cut_short");
         if (!answer) throw new RelayError("model_empty");

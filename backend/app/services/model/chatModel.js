@@ -28,7 +28,7 @@ async function* batchesOf(response) {
     const decoder = new TextDecoder();
     for await (const bytes of response.body) {
         parser.feed(decoder.decode(bytes, { stream: true }));
-        yield batch.splice(0);
+        if (batch.length > 0) yield batch.splice(0);
     }
 }
 
