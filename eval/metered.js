@@ -14,11 +14,14 @@ export const startMeteredRelay = async (plainModel, timeoutSeconds) => {
             spent.calls += 1;
             spent.tokensIn += tokensOf(call.messages.map(({ content }) => content).join("")).length;
             let reply = "";
-            for await (const chunk of plainModel.stream(call)) {
-                reply += chunk.text ?? "";
-                yield chunk;
+            try {
+                for await (const chunk of plainModel.stream(call)) {
+                    reply += chunk.text ?? "";
+                    yield chunk;
+                }
+            } finally {
+                spent.tokensOut += tokensOf(reply).length;
             }
-            spent.tokensOut += tokensOf(reply).length;
         },
     };
 
