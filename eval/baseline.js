@@ -1,22 +1,21 @@
-import { readFileSync } from "node:fs";
-import { CHARS_PER_MINUTE } from "@youliao/contract";
-import Mustache from "mustache";
-import { readBrief } from "../backend/app/services/brief.js";
+import { CHARS_PER_MINUTE, countFixedLines } from "@youliao/contract";
+import { askModel, briefOf, render } from "./prompts.js";
 
-const TEMPLATE = readFileSync(new URL("baseline.txt", import.meta.url), "utf8");
+export const plainPrompt = (episode) => {
+    const brief = briefOf(episode);
+    return render("baseline", {
+        brief,
+        chars: brief.minutes * CHARS_PER_MINUTE,
+        hasNotes: brief.notes?.length > 0,
+        hasFixedLines: countFixedLines(brief) > 0,
+    });
+};
 
 /** What a host gets from one good plain prompt: one call, no outline, no tidying, no check. */
 export const writeInOneCall = async (model, episode) => {
-    const brief = readBrief(episode);
-    const chars = brief.minutes * CHARS_PER_MINUTE;
-    const content = Mustache.render(TEMPLATE, { brief, chars }, {}, { escape: String });
-    const call = {
-        messages: [{ role: "user", content }],
-        maxTokens: chars * 3,
-        signal: new AbortController().signal,
-    };
-    let reply = "";
-    for await (const { text } of model.stream(call)) reply += text ?? "";
+    const maxTokens = briefOf(episode).minutes * CHARS_PER_MINUTE * 3;
+    const reply = await askModel(model, plainPrompt(episode), maxTokens);
     const bodies = reply.split(/^\s*-{3,}\s*$/m).filter((body) => body.trim());
+    if (bodies.length === 0) throw new Error("model_empty");
     return { sections: bodies.map((body) => ({ heading: "", body: body.trim() })) };
 };

@@ -9,8 +9,10 @@
         }
         article {
             display: grid;
-            grid-template-columns: 1fr 1fr;
+            grid-auto-columns: minmax(20em, 1fr);
+            grid-auto-flow: column;
             gap: 3em;
+            overflow-x: auto;
         }
         p {
             white-space: pre-wrap;
@@ -19,16 +21,29 @@
     {{#episodes}}
     <h1>{{id}} {{title}}</h1>
     <p>{{background.experience}}</p>
+    <dl>
+        {{#answers}}
+        <dt>{{question}}</dt>
+        <dd>{{answer}}</dd>
+        {{/answers}} {{#judgments}} {{#score}}
+        <dt>
+            <b>{{comparison}} ({{ourLetter}}) {{#won}}won{{/won}}{{^won}}lost{{/won}}</b>
+            with the {{role}}: {{ours}} to {{theirs}}, invented {{invented.ours}} to
+            {{invented.theirs}}
+        </dt>
+        <dd>{{why}}</dd>
+        {{/score}} {{/judgments}}
+    </dl>
     <article>
         {{#arms}}
         <section>
-            <h2>{{name}} {{error}}</h2>
-            {{#script.sections}}
-            <h3>{{heading}}</h3>
+            <h2>{{name}} {{check.score}} {{error}} {{#waiting}}(waiting){{/waiting}}</h2>
+            {{#sections}}
+            <h3>{{heading}}{{fixed}}</h3>
             <p>{{body}}</p>
-            {{/script.sections}} {{#passages}}
-            <p><mark>{{kind}}</mark> {{quote}} ({{reason}})</p>
-            {{/passages}}
+            {{/sections}} {{#check.passages}}
+            <p><mark>{{kind}}</mark> <del>{{quote}}</del> <ins>{{replacement}}</ins> ({{reason}})</p>
+            {{/check.passages}}
         </section>
         {{/arms}}
     </article>
