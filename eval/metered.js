@@ -35,6 +35,7 @@ export const startMeteredRelay = async (plainModel, timeoutSeconds) => {
     const config = readConfig({
         RELAY_PORT: "0",
         RELAY_RATE_PER_MINUTE: "100000",
+        RELAY_DAILY_LIMIT: "1000000",
         RELAY_TIMEOUT_SECONDS: timeoutSeconds,
     });
     const app = await serveRelay({ config, writer: createWriter(model, config) });

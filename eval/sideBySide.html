@@ -42,7 +42,9 @@
             <h3>{{heading}}{{fixed}}</h3>
             <p>{{body}}</p>
             {{/sections}} {{#check.passages}}
-            <p><mark>{{kind}}</mark> <del>{{quote}}</del> <ins>{{replacement}}</ins> ({{reason}})</p>
+            <p>
+                <mark>{{kind}}</mark> <del>{{quote}}</del> <ins>{{replacement}}</ins> ({{reason}})
+            </p>
             {{/check.passages}}
         </section>
         {{/arms}}

@@ -32,7 +32,8 @@ export const createTrial = ({ relay, folder, seed }) => {
             const onChange = (state) => (latest = state);
             await runDrafting(episode, { call, from, onChange }).catch((error) => {
                 if (!outcomeOf(latest.drafting)) throw error;
-                if (!place?.isWaiting) problems.push({ id, step: latest.step, error: error.message });
+                if (!place?.isWaiting)
+                    problems.push({ id, step: latest.step, error: error.message });
             });
 
             const { draft, check, rewritten, recheck } = latest.drafting;
