@@ -2,6 +2,7 @@ import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import Mustache from "mustache";
 import { percent, tallyArms, tallyChecks, tallyJudgments } from "./tally.js";
+import { isDone } from "./trial.js";
 
 const CHECK_COLUMNS = {
     labelled: ["id", "label", "score"],
@@ -33,12 +34,16 @@ const scriptRows = ({ id, arms, judgments }) =>
         }));
 
 export const printResults = (results) => {
-    const { briefs = [], generic = [], problems } = results;
-    const checked = generic.filter(({ scores }) => scores);
+    const { briefs = [], generic = [], labelled = [], problems } = results;
     printTable("Each script", briefs.flatMap(scriptRows));
     printTable("Each arm", tallyArms(briefs));
-    printTable("Generic scripts, before and after the rewrite", checked, ["id", "scores"]);
+    printTable("Generic scripts, before and after the rewrite", generic.filter(isDone), [
+        "id",
+        "scores",
+    ]);
     printTable("Blind judgments", [...tallyJudgments(briefs), ...tallyJudgments(generic)]);
+
+    printTable("Labelled scripts", labelled.filter(isDone), ["id", "label", "score"]);
 
     for (const [part, columns] of Object.entries(CHECK_COLUMNS)) {
         const { right, answered, wrong } = tallyChecks(results[part] ?? []);
