@@ -4,7 +4,6 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { BODY_LIMIT_BYTES, CALLS, NDJSON } from "@youliao/contract";
 import { fullRequests } from "./support/fullRequests.js";
 import { brief, scriptJob, scriptOf, startRelay } from "./support/relay.js";
-import { sectionAsked } from "./support/sampleReplies.js";
 
 const until = async (condition) => {
     while (!condition()) await sleep(5);
@@ -130,21 +129,14 @@ for (const accept of ["application/json", NDJSON]) {
         relay
             .send("/script", scriptJob, { headers: { accept }, signal: controller.signal })
             .catch(() => {});
-        await until(() => relay.calls.length === 3);
+        await until(() => relay.calls.length === 1);
         controller.abort();
         await Promise.all(relay.calls.map(({ closed }) => closed));
 
         await relay.post("/outline", brief);
-        assert.equal(relay.calls[3].kind, "outline", "the waiting section was never sent");
+        assert.equal(relay.calls[1].kind, "outline", "the script did not go on");
     });
 }
-
-test("one failed section ends the others' calls", { timeout: 20_000 }, async (t) => {
-    const reply = (call) => (sectionAsked(call.prompt) === 2 ? "" : hangOnText(call));
-    const relay = await startRelay(t, { reply });
-    assert.equal((await relay.post("/script", scriptJob)).body.error.code, "model_empty");
-    await Promise.all(relay.calls.map(({ closed }) => closed));
-});
 
 test("neither logs nor errors carry the host's text, the key or an address", async (t) => {
     const reply = ({ prompt, headers }) => ({

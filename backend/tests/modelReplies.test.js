@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { brief, scriptJob, scriptOf, startRelay } from "./support/relay.js";
-import { sampleOutline } from "./support/sampleReplies.js";
+import { sampleBody, sampleOutline } from "./support/sampleReplies.js";
 
 const outlineJson = JSON.stringify(sampleOutline());
 const sectionJob = { ...scriptJob, script: scriptOf("一。", "二。", "三。"), index: 1 };
@@ -107,7 +107,8 @@ for (const [name, reply, body] of [
     ],
 ]) {
     test(name, async (t) => {
-        assert.equal((await answerTo(t, "/script/section", reply)).body.body, body);
+        const answer = await answerTo(t, "/script/section", reply + sampleBody(2));
+        assert.equal(answer.body.body, body + sampleBody(2));
     });
 }
 

@@ -135,7 +135,7 @@ describe("tidying", () => {
 });
 
 describe("quotes", () => {
-    const find = createQuoteFinder("她說：「那筆錢，我又沒有要用。」我聽完就傻了。");
+    const { find } = createQuoteFinder("她說：「那筆錢，我又沒有要用。」我聽完就傻了。");
 
     test("a quote comes back as the script has it", () => {
         assert.equal(find("那笔钱,我又没有要用"), "那筆錢，我又沒有要用");
@@ -147,7 +147,7 @@ describe("quotes", () => {
     });
 
     test("whatever is found occurs word for word", () => {
-        const occurs = (text, quote) => text.includes(createQuoteFinder(text)(quote) ?? "");
+        const occurs = (text, quote) => text.includes(createQuoteFinder(text).find(quote) ?? "");
         const quote = fc.string({ unit: fc.constantFrom(..."我們说說，a1𠮷"), maxLength: 4 });
         fc.assert(fc.property(messyText, quote, occurs), seeded);
     });

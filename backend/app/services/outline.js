@@ -1,74 +1,136 @@
-import { countSpoken, LIMITS, MODES, outlineSchema } from "@youliao/contract";
+import {
+    countSpoken,
+    LIMITS,
+    minutesToRead,
+    MODES,
+    outlineSchema,
+    usualSponsorPlace,
+} from "@youliao/contract";
 import { z } from "zod";
+import { RelayError } from "../errors.js";
 import { renderPrompt } from "../prompts/index.js";
+import { followJson } from "./growingJson.js";
 import { requireChinese } from "./model/ask.js";
-import { resemblance } from "./text/matching.js";
+import { createQuoteFinder } from "./text/matching.js";
 import { tidy } from "./text/tidy.js";
 
 /** The fewest and most sections that suit each length in minutes. */
 const SECTION_RANGE = { 5: [3, 5], 10: [4, 7], 15: [5, 7], 20: [6, 8], 30: [7, 8] };
 
-/** A must-cover point counts as placed when one section has this share of its wording. */
-const PLACED = 0.5;
+const LINES = ["modeReason", "forWhom", "takeaway", "claim", "thread"];
+const eachLine = (valueOf) => Object.fromEntries(LINES.map((name) => [name, valueOf(name)]));
 
-const askedShape = (mode, [fewest, most]) =>
+const placement = z.object({ section: z.int(), quote: z.string() });
+const question = z.object({ section: z.int(), question: z.string() });
+const section = z.object({ heading: z.string(), minutes: z.number(), points: z.array(z.string()) });
+
+const askedShape = (mode, [fewest, most], { mustCover }) =>
     z.object({
         mode: z.enum(mode ? [mode] : MODES),
-        modeReason: z.string(),
-        forWhom: z.string(),
-        takeaway: z.string(),
-        claim: z.string(),
+        ...eachLine(() => z.string()),
         sections: z
-            .array(z.object({ heading: z.string(), points: z.array(z.string()).min(1).max(6) }))
+            .array(section.extend({ points: section.shape.points.min(1).max(6) }))
             .min(fewest)
             .max(most),
+        ...(mustCover.length > 0 && { mustCover: z.array(placement).length(mustCover.length) }),
+        shortfall: z.string(),
+        questions: z.array(question).max(LIMITS.questions),
     });
+
+/** Reads a whole or a growing reply. What the spec requires is checked once it has been tidied. */
+const replyShape = z.object({
+    mode: z.enum(MODES),
+    ...eachLine(() => z.string().catch("")),
+    sections: z
+        .array(
+            section.extend({
+                minutes: outlineSchema.shape.sections.element.shape.minutes.catch(undefined),
+            }),
+        )
+        .default([]),
+    mustCover: z.array(placement).catch([]),
+    shortfall: z.string().catch(""),
+    questions: z.array(question).catch([]),
+});
+
+/** Weak models copy the "…" of the prompt's sample, which is no line at all. */
+const clean = (text, brief) => (countSpoken(text) > 0 ? tidy(text, brief.toTraditional) : "");
+
+const tidied = (reply, brief) => ({
+    mode: reply.mode,
+    ...eachLine((name) => clean(reply[name], brief) || undefined),
+    sections: reply.sections.map(({ heading, minutes, points }) => ({
+        heading: clean(heading, brief) || brief.toTraditional(heading),
+        minutes,
+        points: points.map((point) => clean(point, brief)).filter(Boolean),
+    })),
+});
 
 const sectionText = ({ heading, points }) => [heading, ...points].join("\n");
 
-/** Adds each point that the model left out to the section nearest in wording, else mid-episode. */
-const placeMustCover = (sections, points) => {
-    const texts = sections.map(sectionText);
-    for (const point of points) {
-        const scores = texts.map((text) => resemblance(point, text));
-        const best = Math.max(...scores);
-        if (best >= PLACED) continue;
-        const home = best > 0 ? scores.indexOf(best) : Math.floor(sections.length / 2);
-        if (sections[home].points.length < LIMITS.points) sections[home].points.push(point);
-    }
+const indexOfSection = (number, sections) =>
+    sections[number - 1] ? number - 1 : Math.floor(sections.length / 2);
+
+/** A point is placed when the model shows a real quote of its own for it. Others are added. */
+const placeMustCover = (sections, placements, brief) => {
+    const { findWhole } = createQuoteFinder(sections.map(sectionText).join("\n"));
+    const claimed = new Set();
+    brief.mustCover.forEach((point, index) => {
+        const { section: number, quote = "" } = placements[index] ?? {};
+        const found = findWhole(point) ?? findWhole(quote);
+        const { points } = sections[indexOfSection(number, sections)];
+        const isPlaced = found && ![...claimed].some((other) => other.includes(found));
+        if (isPlaced) claimed.add(found);
+        else if (points.length < LIMITS.points) points.push(brief.toTraditional(point));
+    });
 };
 
-export const writeOutline = async ({ mode }, { ask, brief, signal }) => {
-    const [fewest, most] = SECTION_RANGE[brief.minutes];
+const questionsIn = ({ questions, sections }, brief) =>
+    questions
+        .map((asked) => ({
+            sectionIndex: indexOfSection(asked.section, sections),
+            question: clean(asked.question, brief),
+        }))
+        .filter((asked) => asked.question)
+        .slice(0, LIMITS.questions);
+
+const sponsorPlaces = ([fewest, most]) =>
+    Array.from({ length: most - fewest + 1 }, (_, more) => fewest + more)
+        .map((count) => `共 ${count} 段就在第 ${usualSponsorPlace(count)} 段之後`)
+        .join("，");
+
+export const writeOutline = async ({ mode }, { ask, brief, signal, emit }) => {
+    const range = SECTION_RANGE[brief.minutes];
+    const accepted = mode ? replyShape.extend({ mode: z.literal(mode) }) : replyShape;
     const reply = await ask.json({
         name: "outline",
         messages: renderPrompt("outline", {
             brief,
-            fewest,
-            most,
-            forced: mode && { [mode]: true },
+            fewest: range[0],
+            most: range[1],
+            minutes: Math.round(minutesToRead(brief.charsToWrite) * 2) / 2,
+            mustGoDeep: mode === "depth",
+            mustGoBroad: mode === "breadth",
+            sponsorPlaces: brief.sponsor && sponsorPlaces(range),
         }),
-        asked: askedShape(mode, [fewest, most]),
-        accepted: outlineSchema,
-        maxTokens: 3000,
+        asked: askedShape(mode, range, brief),
+        accepted,
+        maxTokens: 4000,
         signal,
+        ...followJson("sections", (fields) => {
+            const soFar = accepted.safeParse(fields).data;
+            if (soFar?.modeReason) emit({ type: "outline", outline: tidied(soFar, brief) });
+        }),
     });
 
-    // Weak models copy the "…" of the prompt's sample, which is no line at all.
-    const clean = (text) => (countSpoken(text) > 0 ? tidy(text, brief.toTraditional) : "");
-    const sections = reply.sections.map(({ heading, points }) => ({
-        heading: clean(heading) || brief.toTraditional(heading),
-        points: points.map(clean).filter(Boolean),
-    }));
-    requireChinese([reply.claim, reply.takeaway, ...sections.map(sectionText)].join("\n"));
-    placeMustCover(sections, brief.mustCover.map(brief.toTraditional));
-
+    const outline = tidied(reply, brief);
+    if (!outlineSchema.safeParse(outline).success) throw new RelayError("model_wrong_shape");
+    const { claim, takeaway, sections } = outline;
+    requireChinese([claim, takeaway, ...sections.map(sectionText)].join("\n"));
+    placeMustCover(sections, reply.mustCover, brief);
     return {
-        mode: mode ?? reply.mode,
-        modeReason: clean(reply.modeReason),
-        forWhom: clean(reply.forWhom),
-        takeaway: clean(reply.takeaway),
-        claim: clean(reply.claim),
-        sections,
+        ...outline,
+        shortfall: clean(reply.shortfall, brief) || undefined,
+        questions: questionsIn(reply, brief),
     };
 };

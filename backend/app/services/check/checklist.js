@@ -1,65 +1,67 @@
 import { z } from "zod";
-import { renderPrompt } from "../../prompts/index.js";
+import { flawsFor } from "./flaws.js";
 
-/** Quotes come first in each answer, so that the model finds its evidence before it judges. */
-const checklistShape = (sectionCount, brief) => {
-    const kinds = ["generic", "repeated", ...(brief.isSourced ? ["invented", "avoid"] : [])];
-    const fault = (kind) =>
-        z.object({ quote: z.string(), kind, reason: z.string(), question: z.string() });
-    const answers = (faults) =>
-        z.object({
-            best: z.string(),
-            faults,
-            scene: z.boolean(),
-            number: z.boolean(),
-            method: z.boolean(),
-            movesOn: z.boolean(),
-            anyHost: z.boolean(),
-        });
-    const coverage = z.object({ quote: z.string(), section: z.number(), told: z.boolean() });
-    const shape = (faults) =>
-        z.object({
-            sections: z.array(answers(faults)).length(sectionCount),
-            ...(brief.mustCover.length > 0 && {
-                mustCover: z.array(coverage).length(brief.mustCover.length),
-            }),
-        });
+// The editor's reply. Quotes come before judgments, so that the model finds its evidence first, and
+// all that the score needs comes before the line edits, so that the verdict does not wait for them.
+
+export const MOST_EDITS = 10;
+const MOST_FAULTS = 8;
+
+const CREDITS = ["scene", "number", "method"];
+const CLEARANCES = ["restated", "sum", "idiom", "supposed"];
+
+const text = z.string();
+const answers = z.object({
+    best: text,
+    has: z.array(z.enum(CREDITS)).max(CREDITS.length),
+    anyHost: z.boolean(),
+    padding: z.enum(["none", "some", "most"]),
+});
+const coverage = z.object({ section: z.int(), quote: text });
+const fault = (kind) => z.object({ section: z.int(), kind, quote: text });
+const edit = (kind, aside) =>
+    z.object({
+        section: z.int(),
+        kind,
+        find: text,
+        replace: text,
+        source: aside,
+        why: aside,
+        ask: aside,
+    });
+
+/** A list that keeps the items that fit, since one bad line edit is no reason to lose a verdict. */
+const fitting = (item) =>
+    z
+        .array(z.unknown())
+        .transform((items) => items.flatMap((one) => item.safeParse(one).data ?? []));
+
+/** The shape that is `asked` for, and the one that is `accepted` as soon as it holds a verdict. */
+export const checklistShape = (sectionCount, numberCount, brief) => {
+    const flaws = flawsFor(brief);
+    const kind = z.enum(flaws);
+    const faultKind = z.enum(flaws.filter((name) => name !== "unused"));
+    const mustCover = brief.mustCover.length > 0 && {
+        mustCover: z.array(coverage).length(brief.mustCover.length),
+    };
+    const clearances = (ids) => z.object(Object.fromEntries(CLEARANCES.map((why) => [why, ids])));
 
     return {
-        asked: shape(z.array(fault(z.enum(kinds))).max(3)),
-        accepted: shape(z.array(fault(z.string()))).transform((checklist) => {
-            for (const section of checklist.sections) {
-                section.faults = section.faults.filter(({ kind }) => kinds.includes(kind));
-            }
-            return checklist;
+        asked: z.object({
+            sections: z.array(answers).length(sectionCount),
+            ...mustCover,
+            faults: z.array(fault(faultKind)).max(MOST_FAULTS),
+            ...(numberCount > 0 && { cleared: clearances(z.array(z.int()).max(numberCount)) }),
+            edits: z.array(edit(kind, text)).max(MOST_EDITS),
+        }),
+        accepted: z.object({
+            sections: z
+                .array(answers.extend({ has: fitting(z.enum(CREDITS)) }))
+                .length(sectionCount),
+            ...mustCover,
+            faults: fitting(fault(faultKind)),
+            cleared: clearances(z.array(z.int()).catch([])).catch({}),
+            edits: fitting(edit(kind, text.catch(""))).catch([]),
         }),
     };
-};
-
-const hintsFrom = (evidence, notes) =>
-    evidence.flatMap(({ cliches }, index) => {
-        const numbers = notes.filter((note) => note.sectionIndex === index).map((n) => n.quote);
-        const hint = {
-            number: index + 1,
-            cliches: cliches.join("、"),
-            numbers: numbers.join("、"),
-        };
-        return hint.cliches || hint.numbers ? [hint] : [];
-    });
-
-/** Has the model quote and answer yes or no for each section. It is never asked for a score. */
-export const askChecklist = (script, evidence, notes, { ask, brief, signal }) => {
-    const count = script.sections.length;
-    return ask.json({
-        name: "checklist",
-        messages: renderPrompt("check", {
-            brief,
-            script,
-            count,
-            hints: hintsFrom(evidence, notes),
-        }),
-        ...checklistShape(count, brief),
-        maxTokens: 600 * count + 100 * brief.mustCover.length,
-        signal,
-    });
 };

@@ -1,111 +1,70 @@
-import { createQuoteFinder, resemblance } from "../text/matching.js";
-
-/** The relay's own words, for what code finds and where the model gave none in Chinese. */
-const WORDS = {
-    generic: {
-        reason: "這一段換成任何主持人都能講，聽不到只屬於你的東西。",
-        question: "這件事你自己遇過嗎？當時在哪裡、誰說了什麼？",
-    },
-    authority: {
-        reason: "這裡搬出了研究或專家，但沒有說出處，你的背景裡也沒有。",
-        question: "你手上有出處嗎？還是有一件親身遇到的事可以代替？",
-    },
-    invented: {
-        reason: "這件事不在你給的背景裡。",
-        question: "實際上發生了什麼事？",
-    },
-    avoid: {
-        reason: "這是你說過要避開的內容。",
-        question: "不提這個的話，你想怎麼稱呼或帶過？",
-    },
-    repeated: {
-        reason: "前面的段落已經講過這件事了。",
-        question: "這一段有沒有另一件事、另一個角度可以講？",
-    },
-};
-
-const isChinese = (text) => /\p{Script=Han}/u.test(text);
-
-const faultsOfModel = (section, answers, brief) => {
-    const findQuote = createQuoteFinder(section.body);
-    const say = (text, fallback) => (isChinese(text) ? brief.toTraditional(text) : fallback);
-    return answers.faults
-        .map(({ kind, quote, reason, question }) => ({
-            kind,
-            quote: findQuote(quote),
-            reason: say(reason, WORDS[kind].reason),
-            question: say(question, WORDS[kind].question),
-        }))
-        .filter(({ quote }) => quote);
-};
-
-const faultsOfCode = (evidence, brief) => [
-    ...evidence.avoided.map((quote) => ({ kind: "avoid", quote, ...WORDS.avoid })),
-    ...evidence.authorities.slice(0, 2).map((quote) => ({
-        kind: brief.isSourced && brief.unsourcedNumbers(quote).length > 0 ? "invented" : "generic",
-        quote,
-        ...WORDS.authority,
-    })),
-    ...(evidence.retold ? [{ kind: "repeated", quote: evidence.retold, ...WORDS.repeated }] : []),
-    ...evidence.mainlandWords.map(([quote, taiwanWord]) => ({
-        kind: "wording",
-        quote,
-        reason: `台灣通常說「${taiwanWord}」。`,
-        question: "你平常會怎麼說？",
-    })),
-];
-
-/** A yes counts only with a real quote or the host's own words behind it. */
-const countCredits = (answers, evidence) => {
-    const best = evidence.findSpoken(answers.best);
-    const isDecoration = best && evidence.authorities.some((sentence) => sentence.includes(best));
-    if ((!best || isDecoration) && !evidence.usesMaterial) return 0;
-    const numberMatters = answers.number && evidence.authorities.length === 0;
-    return [answers.scene, numberMatters, answers.method].filter(Boolean).length;
-};
-
-const overlaps = (a, b) =>
-    a.kind === b.kind && (a.quote.includes(b.quote) || b.quote.includes(a.quote));
+import { splitSentences } from "../text/sentences.js";
+import { FLAWS } from "./flaws.js";
+import { locate } from "./sections.js";
 
 /**
- * Weighs the model's answers for one section against the text and code's own evidence.
+ * A verified fault. `flaw` is a key of FLAWS, or `untold` for a must-cover point.
  *
- * @returns {{credits: number, faults: object[]}} No credits means that the section is generic.
+ * @typedef {{flaw: string, sectionIndex: number, quote: string, kind: string, reason: string,
+ *   question: string, replacement?: string}} Finding
  */
-export const judgeSection = (section, answers, evidence, brief) => {
-    // A placeholder is a question to the host: it can neither invent nor be bland.
-    const faults = [...faultsOfModel(section, answers, brief), ...faultsOfCode(evidence, brief)]
-        .filter(({ quote }) => evidence.findSpoken(quote))
-        .filter((fault, at, all) => all.findIndex((other) => overlaps(fault, other)) === at);
 
-    const isStale = evidence.isMostlyRetold || !answers.movesOn;
-    const credits = answers.anyHost || isStale ? 0 : countCredits(answers, evidence);
-    if (credits === 0 && faults.every(({ kind }) => kind === "wording")) {
-        const kind = isStale && !answers.anyHost ? "repeated" : "generic";
-        const withCliche = (sentence) => evidence.cliches.some((word) => sentence.includes(word));
-        const quote = evidence.sentences.find(withCliche) ?? evidence.sentences[0] ?? "";
-        faults.push({ kind, quote, ...WORDS[kind] });
-    }
-    return { credits, faults };
+export const findingOf = (flaw, { index }, quote) => {
+    const { kind, reason, question } = FLAWS[flaw];
+    return { flaw, sectionIndex: index, quote, kind, reason, question };
 };
 
-/** Below this share of a point's wording, a claim that it was told needs a real quote. */
-const ECHOED = 0.3;
+const verifyFaults = (faults, sections) =>
+    faults.flatMap(({ section: number, kind: flaw, quote }) => {
+        const found = locate(sections, number, (section) => section.findSpoken(quote));
+        const stands = found?.section.canHave(flaw, found.quote);
+        return stands ? findingOf(flaw, found.section, found.quote) : [];
+    });
 
-/** The must-cover points that the script leaves out, each as a fault of the section it suits. */
-export const findMissing = (script, coverage, brief) => {
-    const whole = script.sections.map(({ body }) => body).join("\n");
-    const findQuote = createQuoteFinder(whole);
-    return brief.mustCover.flatMap((point, index) => {
-        const { quote, section, told } = coverage[index];
-        if (told && (findQuote(quote) || resemblance(point, whole) >= ECHOED)) return [];
-        const named = script.sections[section - 1] ? section - 1 : script.sections.length - 1;
+/** Each point that has no real quote, as a fault of the section that the model would put it in. */
+const findUntold = (coverage, sections, brief) =>
+    brief.mustCover.flatMap((point, at) => {
+        const { section: number, quote } = coverage[at];
+        if (locate(sections, number, (section) => section.find(quote))) return [];
         return {
-            kind: "missing",
-            sectionIndex: named,
+            flaw: "untold",
+            sectionIndex: (sections[number - 1] ?? sections.at(-1)).index,
             quote: "",
+            kind: "missing",
             reason: `還沒講到你指定的重點：${brief.toTraditional(point)}`,
             question: "這一點你想怎麼講？有沒有一個例子或數字可以放進來？",
         };
     });
+
+/** A yes counts only with a real quote behind it. No credits means that the section is bland. */
+const creditsOf = ({ best, has, anyHost, padding }, section) =>
+    anyHost || padding === "most" || !section.findSpoken(best) ? 0 : new Set(has).size;
+
+/** A bland section always has a passage, so that the rewrite and the host know of it. */
+const blandFinding = ({ anyHost, padding }, section) => {
+    const flaw = padding === "most" && !anyHost ? "reargued" : "generic";
+    const firstSentence = splitSentences(section.spoken).find((sentence) => sentence.trim());
+    return findingOf(flaw, section, firstSentence?.trim() ?? "");
+};
+
+/**
+ * Holds the editor's answers against the text. A section that the host has left empty is not judged.
+ *
+ * @returns {{marks: {credits: number, isPadded: boolean}[], findings: Finding[]}}
+ */
+export const verifyChecklist = (checklist, sections, brief) => {
+    const findings = verifyFaults(checklist.faults, sections);
+    const marks = sections
+        .filter(({ isEmpty }) => !isEmpty)
+        .map((section) => {
+            const answers = checklist.sections[section.index];
+            const credits = creditsOf(answers, section);
+            const isExplained = findings.some(
+                ({ flaw, sectionIndex }) =>
+                    sectionIndex === section.index && ["generic", "reargued"].includes(flaw),
+            );
+            if (credits === 0 && !isExplained) findings.push(blandFinding(answers, section));
+            return { credits, isPadded: answers.padding !== "none" };
+        });
+    return { marks, findings: [...findings, ...findUntold(checklist.mustCover, sections, brief)] };
 };

@@ -1,17 +1,41 @@
+import { usualSponsorPlace } from "@youliao/contract";
+import { renderPrompt } from "../../prompts/index.js";
 import { shareLength } from "./length.js";
-import { planRunningOrder } from "./runningOrder.js";
-import { writeSection } from "./section.js";
+import { writeSections } from "./sections.js";
 
-/** Writes all the outline's sections at the same time, held together by the running order. */
-export const draftScript = async ({ outline }, job) => {
-    const lengths = shareLength(outline.sections, job.brief.minutes);
-    const { first, all } = planRunningOrder(outline, job);
+/** Writes the outline's sections that come after those already `written`. */
+export const draftScript = async ({ outline, written = [] }, job) => {
+    const { brief } = job;
+    const count = outline.sections.length;
+    const lengths = shareLength(outline.sections, brief);
+    const places = outline.sections
+        .map(({ heading }, index) => ({ index, number: index + 1, heading, chars: lengths[index] }))
+        .slice(written.length);
+    const scriptOf = (bodies) => ({
+        sections: [
+            ...written,
+            ...bodies.map((body, at) => ({ heading: places[at].heading, body })),
+        ],
+    });
 
-    const write = async ({ heading }, index) => {
-        const order = await (index === 0 ? first : all);
-        const view = { outline, order, own: order[index], previous: order[index - 1] };
-        const place = { index, count: lengths.length, heading, chars: lengths[index] };
-        return writeSection("section", view, place, job);
+    const promptFor = (asked, bodies) => {
+        const [from, to] = [asked[0].number, asked.at(-1).number];
+        const sponsorAfter = usualSponsorPlace(count);
+        const meetsSponsor = brief.sponsor && from <= sponsorAfter + 1 && sponsorAfter <= to;
+        return renderPrompt("write", {
+            brief,
+            outline,
+            script: scriptOf(bodies),
+            places: asked,
+            from,
+            to,
+            count,
+            chars: asked.reduce((total, { chars }) => total + chars, 0),
+            isThin: Boolean(outline.shortfall),
+            opens: from === 1,
+            closes: to === count,
+            sponsorAfter: meetsSponsor ? sponsorAfter : null,
+        });
     };
-    return { sections: await Promise.all(outline.sections.map(write)) };
+    return scriptOf(await writeSections(places, promptFor, job));
 };

@@ -1,11 +1,11 @@
-import { CHARS_PER_MINUTE } from "@youliao/contract";
-
-/** Sections with more points run longer, within bounds, since the longest sets the waiting time. */
-const weightOf = ({ points }) => 4 + Math.min(points.length, 5);
-
-/** Each section's share of the episode, in spoken characters. */
-export const shareLength = (sections, minutes) => {
-    const total = sections.reduce((sum, section) => sum + weightOf(section), 0);
-    const perWeight = (minutes * CHARS_PER_MINUTE) / total;
-    return sections.map((section) => Math.round((weightOf(section) * perWeight) / 10) * 10);
+/**
+ * Each section's share of what is left to write, in spoken characters. The outline's minutes give
+ * the proportions only, since the host may have changed the length or the sections since then.
+ */
+export const shareLength = (sections, { charsToWrite }) => {
+    const sum = (values) => values.reduce((total, value) => total + value, 0);
+    const known = sections.map(({ minutes }) => minutes).filter(Boolean);
+    const usual = sum(known) / known.length || 1;
+    const weights = sections.map(({ minutes = usual }) => minutes);
+    return weights.map((weight) => Math.round((charsToWrite * weight) / sum(weights) / 10) * 10);
 };

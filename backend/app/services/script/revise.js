@@ -1,44 +1,49 @@
-import { notesFor } from "../check/notes.js";
-import { shareLength } from "./length.js";
-import { writeSection } from "./section.js";
+import { countSpoken, isFilled } from "@youliao/contract";
+import { renderPrompt } from "../../prompts/index.js";
+import { findStrayNumbers, notesOn } from "../check/strayNumbers.js";
+import { writeSections } from "./sections.js";
 
-/** The outline may have been reordered since the script was written, so headings come first. */
-const plannedSection = (outline, { sections }, index) => {
-    const { heading } = sections[index];
-    const inPlace = outline.sections[index];
-    if (inPlace?.heading === heading) return inPlace;
-    const namesake = outline.sections.find((section) => section.heading === heading);
-    const isTaken = sections.some((section) => section.heading === inPlace?.heading);
-    return namesake ?? (inPlace && !isTaken ? inPlace : { heading, points: [] });
-};
-
-const reviseSection = ({ outline, script, feedback = [] }, index, job) => {
-    const planned = script.sections.map((_, at) => plannedSection(outline, script, at));
-    const view = {
-        outline,
-        script,
-        own: planned[index],
-        passages: feedback.filter(({ sectionIndex }) => sectionIndex === index),
-    };
-    const place = {
+/** The script with the sections at `indexes` written again. The rest come back untouched. */
+const revise = async ({ outline, script, feedback = [], instruction = "" }, indexes, job) => {
+    const { sections } = script;
+    const places = indexes.map((index) => ({
         index,
-        count: planned.length,
-        heading: script.sections[index].heading,
-        chars: shareLength(planned, job.brief.minutes)[index],
-    };
-    return writeSection("revise", view, place, job);
+        number: index + 1,
+        heading: sections[index].heading,
+        chars:
+            countSpoken(sections[index].body) ||
+            Math.round(job.brief.charsToWrite / sections.length),
+        passages: feedback.filter(({ sectionIndex }) => sectionIndex === index),
+    }));
+    const scriptOf = (bodies) => ({
+        sections: sections.map((section, index) => ({
+            ...section,
+            body: bodies[indexes.indexOf(index)] ?? section.body,
+        })),
+    });
+
+    const promptFor = (asked, bodies) =>
+        renderPrompt("revise", {
+            brief: job.brief,
+            outline,
+            script: scriptOf(bodies),
+            places: asked,
+            from: asked[0].number,
+            numbers: asked.map(({ number }) => number).join("、"),
+            count: sections.length,
+            instruction: isFilled(instruction) ? instruction : null,
+            isFreeHand: !isFilled(instruction) && asked.every(({ passages }) => !passages.length),
+        });
+    return scriptOf(await writeSections(places, promptFor, job));
 };
 
-/** Rewrites the sections that have a passage. The rest come back untouched. */
-export const rewriteScript = async (request, job) => {
-    const flagged = new Set(request.feedback.map(({ sectionIndex }) => sectionIndex));
-    const sections = request.script.sections.map((section, index) =>
-        flagged.has(index) ? reviseSection(request, index, job) : section,
-    );
-    return { sections: await Promise.all(sections) };
+/** Rewrites the sections that have a passage. */
+export const rewriteScript = (request, job) => {
+    const isFlagged = (index) => request.feedback.some((item) => item.sectionIndex === index);
+    return revise(request, [...request.script.sections.keys()].filter(isFlagged), job);
 };
 
-export const regenerateSection = async (request, job) => {
-    const section = await reviseSection(request, request.index, job);
-    return { ...section, notes: notesFor(job.brief, section, request.index) };
+export const regenerateSection = async ({ index, ...request }, job) => {
+    const { heading, body } = (await revise(request, [index], job)).sections[index];
+    return { heading, body, notes: notesOn(findStrayNumbers([{ index, body }], job.brief)) };
 };

@@ -42,4 +42,6 @@ export const avoidedTerms = (avoid = "") => {
 
 /** The terms that the text says, as it spells them. 行政，治療 does not say 政治. */
 export const findAvoided = (terms, text) =>
-    terms.map(createQuoteFinder(text)).filter((quote) => quote && !/[，。、！？\n]/.test(quote));
+    terms
+        .map(createQuoteFinder(text).find)
+        .filter((quote) => quote && !/[，。、！？\n]/.test(quote));

@@ -8,36 +8,51 @@ const foldChar = remembering((char) =>
 
 const fold = (text) => Array.from(text, foldChar).join("");
 
-/** For each unit of the folded text, the start and end of the character that it came from. */
-const spansOf = (text) => {
-    let end = 0;
-    return Array.from(text).flatMap((char) => {
-        end += char.length;
-        return Array(foldChar(char).length).fill([end - char.length, end]);
-    });
+/** Where in the text the folded units from `start` to `end` came from. */
+const unfold = (text, start, end) => {
+    let [units, offset, from] = [0, 0, 0];
+    for (const char of text) {
+        if (units <= start) from = offset;
+        units += foldChar(char).length;
+        offset += char.length;
+        if (units >= end) break;
+    }
+    return [from, offset];
 };
 
+const isMark = (char) => char !== undefined && /\p{P}/u.test(char);
+const marksLeading = (chars) => chars.findIndex((char) => !isMark(char));
+
 /**
- * Makes a function that finds a quote in the text and returns it exactly as the text has it, or
- * undefined. Models change punctuation and script when they quote, shorten with an
- * ellipsis, and run on into a placeholder.
+ * Finds quotes in a text and returns them exactly as the text has them, or undefined. Models change
+ * punctuation and script when they quote. `find` also takes a quote that was shortened with an
+ * ellipsis or runs on into a placeholder, and gives its longest part.
  */
 export const createQuoteFinder = (text) => {
-    const locate = (quote) => {
+    let folded;
+
+    const findWhole = (given) => {
+        const quote = given.trim();
         const wanted = fold(quote);
-        if (wanted.length < 2) return undefined;
-        if (text.includes(quote)) return quote;
-        const at = fold(text).indexOf(wanted);
+        if (wanted && text.includes(quote)) return quote;
+        const at = wanted.length < 2 ? -1 : (folded ??= fold(text)).indexOf(wanted);
         if (at < 0) return undefined;
-        const spans = spansOf(text);
-        return text.slice(spans[at][0], spans[at + wanted.length - 1][1]);
+
+        let [start, end] = unfold(text, at, at + wanted.length);
+        const chars = Array.from(quote);
+        for (let n = marksLeading(chars); n > 0 && isMark(text[start - 1]); n -= 1) start -= 1;
+        for (let n = marksLeading(chars.reverse()); n > 0 && isMark(text[end]); n -= 1) end += 1;
+        return text.slice(start, end);
     };
-    return (quote) => {
+
+    const find = (quote) => {
         const [longestPart] = quote
             .split(/…+|\.{3,}|〔[^〕]*〕?/)
             .sort((a, b) => b.length - a.length);
-        return locate(quote.trim()) ?? locate(longestPart.trim());
+        return findWhole(quote) ?? findWhole(longestPart);
     };
+
+    return { find, findWhole };
 };
 
 /** Every run of `size` folded characters in the text. */
@@ -51,6 +66,3 @@ export const gramsOf = (text, size) => {
 /** The share of `grams` that `within` also has, from 0 to 1. */
 export const shareOf = (grams, within) =>
     [...grams].filter((gram) => within.has(gram)).length / (grams.size || 1);
-
-/** How much of a point's wording the text has, from 0 to 1. */
-export const resemblance = (point, text) => shareOf(gramsOf(point, 2), gramsOf(text, 2));

@@ -1,0 +1,37 @@
+import { countSpoken } from "@youliao/contract";
+import { RelayError } from "../../errors.js";
+
+// A hollow reply is found by counting alone: a refusal is short, and a loop repeats itself.
+
+/** A refrain is shorter than `tail`, or comes back fewer `times` within the `window`. */
+const LOOP = { tail: 30, times: 4, window: 2000 };
+
+/** A section may be far shorter than planned, since it is never padded, but not a mere sentence. */
+const FLOOR = { share: 1 / 5, least: 20, most: 60 };
+
+/** A reply that ignored the section marks may be an apology, so more is asked of it. */
+const UNMARKED_SHARE = 1 / 3;
+
+/** Makes a function that takes a section's text as it arrives, and throws once it loops. */
+export const createLoopGuard = () => {
+    let recent = "";
+    let unread = 0;
+    return (text) => {
+        recent += text;
+        unread += text.length;
+        if (unread < LOOP.tail) return;
+        unread = 0;
+        recent = recent.slice(-LOOP.window);
+        const repeats = recent.split(recent.slice(-LOOP.tail)).length - 1;
+        if (repeats >= LOOP.times) throw new RelayError("model_hollow");
+    };
+};
+
+export const requireSubstance = (body, { chars, isMarked }) => {
+    const floor = Math.max(
+        FLOOR.least,
+        Math.min(FLOOR.most, chars * FLOOR.share),
+        isMarked ? 0 : chars * UNMARKED_SHARE,
+    );
+    if (countSpoken(body) < floor) throw new RelayError("model_hollow");
+};
