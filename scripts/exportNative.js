@@ -9,11 +9,15 @@ const hasHermesCompiler = process.arch === "x64" || process.platform === "darwin
 
 await runCommand(() => {
     loadSettingsFile();
-    const { EXPO_PUBLIC_RELAY_URL } = process.env;
+    const { EXPO_PUBLIC_RELAY_URL, RELAY_TIMEOUT_SECONDS } = process.env;
+    const EXPO_PUBLIC_RELAY_TIMEOUT_MS = String(RELAY_TIMEOUT_SECONDS * 1000);
     return exportApp({
         platforms: ["ios", "android"],
         outputDir: path.join(FRONTEND, "dist"),
-        appEnv: EXPO_PUBLIC_RELAY_URL ? { EXPO_PUBLIC_RELAY_URL } : {},
+        appEnv: {
+            ...(EXPO_PUBLIC_RELAY_URL && { EXPO_PUBLIC_RELAY_URL }),
+            ...(RELAY_TIMEOUT_SECONDS && { EXPO_PUBLIC_RELAY_TIMEOUT_MS }),
+        },
         flags: hasHermesCompiler ? [] : ["--no-bytecode"],
     });
 });

@@ -31,7 +31,11 @@ const relaySettings = z.object({
     RELAY_HOST: z.string().default("127.0.0.1"),
     RELAY_RATE_PER_MINUTE: count.default(60),
     RELAY_DAILY_LIMIT: count.default(2000),
-    RELAY_MAX_MODEL_CALLS: count.default(64),
+    RELAY_ADDRESS_DAILY_LIMIT: count.optional(),
+    RELAY_MAX_MODEL_CALLS: count.default(128),
+    RELAY_REDIS_URL: z
+        .url({ protocol: /^rediss?$/, error: "must be a redis:// or rediss:// address" })
+        .optional(),
     RELAY_ALLOWED_ORIGINS: origins.default([]),
     RELAY_TRUST_PROXY: proxies.default(false),
     RELAY_TIMEOUT_SECONDS: whole(1, 86400).default(CALL_TIMEOUT_MS / 1000),
@@ -48,7 +52,7 @@ const modelSettings = z.object({
         .string()
         .regex(/^[!-~]+$/, { error: "must be printable ASCII with no spaces" })
         .optional(),
-    MODEL_REASONING_TOKENS: whole(0, 100_000).default(2048),
+    MODEL_REASONING_TOKENS: whole(0, 100_000).default(8192),
 });
 
 /** A blank setting counts as unset. Messages name the setting and never repeat its value. */
@@ -69,6 +73,9 @@ export const readConfig = (env) => {
         host: settings.RELAY_HOST,
         ratePerMinute: settings.RELAY_RATE_PER_MINUTE,
         dailyLimit: settings.RELAY_DAILY_LIMIT,
+        addressDailyLimit:
+            settings.RELAY_ADDRESS_DAILY_LIMIT ?? Math.ceil(settings.RELAY_DAILY_LIMIT / 4),
+        redisUrl: settings.RELAY_REDIS_URL,
         maxModelCalls: settings.RELAY_MAX_MODEL_CALLS,
         allowedOrigins: settings.RELAY_ALLOWED_ORIGINS,
         trustProxy: settings.RELAY_TRUST_PROXY,

@@ -8,6 +8,8 @@ import { guardOrigins } from "./routers/guards.js";
 import { healthRouter } from "./routers/health.js";
 
 const UPLOAD_TIMEOUT_MS = 30_000;
+const WAITING_CONNECTIONS = 4096;
+const DISCONNECTED = { status: 499, code: "disconnected" };
 
 /**
  * @param {object} parts
@@ -33,21 +35,24 @@ export const buildRelay = ({ config, writer, log = () => {}, plugins = [] }) => 
         throw new RelayError("not_found");
     });
 
-    app.addHook("onRequest", async (_request, reply) => {
+    app.addHook("onRequest", async (request, reply) => {
         reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
-    });
-    app.addHook("onResponse", async (request, reply) => {
-        const ms = Math.round(reply.elapsedTime);
-        log({ call: request.routeOptions.url, status: reply.statusCode, ms, ...request.failure });
-        // A kept-alive connection would hold a closing server open after its last request.
-        if (!app.server.listening) app.server.closeIdleConnections();
+        const start = performance.now();
+        // Fastify's onResponse would miss a client that left.
+        reply.raw.once("close", () => {
+            const ms = Math.round(performance.now() - start);
+            const ending = reply.raw.writableFinished ? request.failure : DISCONNECTED;
+            log({ call: request.routeOptions.url, status: reply.statusCode, ms, ...ending });
+            // A kept-alive connection would hold a closing server open after its last request.
+            if (!app.server.listening) app.server.closeIdleConnections();
+        });
     });
 
     for (const [plugin, options] of plugins) app.register(plugin, options);
     app.register(async (calls) => {
         await guardOrigins(calls, config);
         calls.register(healthRouter, { writer });
-        calls.register(draftingRouter, { config, writer });
+        calls.register(draftingRouter, { config, writer, log });
     });
     return app;
 };
@@ -55,6 +60,10 @@ export const buildRelay = ({ config, writer, log = () => {}, plugins = [] }) => 
 /** Builds the relay and listens where the settings say. */
 export const serveRelay = async (parts) => {
     const app = buildRelay(parts);
-    await app.listen({ port: parts.config.port, host: parts.config.host });
+    await app.listen({
+        port: parts.config.port,
+        host: parts.config.host,
+        backlog: WAITING_CONNECTIONS,
+    });
     return app;
 };

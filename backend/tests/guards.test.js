@@ -3,13 +3,7 @@ import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { BODY_LIMIT_BYTES, CALLS, NDJSON } from "@youliao/contract";
 import { fullRequests } from "./support/fullRequests.js";
-import { brief, scriptJob, scriptOf, startRelay } from "./support/relay.js";
-
-const until = async (condition) => {
-    while (!condition()) await sleep(5);
-};
-const hangOnText = ({ kind }) => (kind === "text" ? { text: "那天。我", hang: true } : undefined);
-const forwardedFor = (addresses) => ({ headers: { "x-forwarded-for": addresses } });
+import { brief, forwardedFor, scriptJob, scriptOf, startRelay, until } from "./support/relay.js";
 
 const statusesOf = async (relay, requests) => {
     const statuses = [];
@@ -34,6 +28,7 @@ test("bad input is refused, with its cause, before any model call", async (t) =>
         ["/outline", { ...brief, background: { targetMinutes: 7 } }, /targetMinutes/],
         ["/outline", { ...brief, mode: "wide" }, /^mode/],
         ["/outline", '{"title": "秘密', /JSON/],
+        ["/outline", { ...brief, background: { notes: Array(100_000).fill(0) } }, /too many items/],
         ["/script", brief, /^outline/],
         ["/script", { ...scriptJob, script, feedback: [stray] }, /^feedback/],
         ["/script/section", { ...scriptJob, script, index: 1 }, /^index/],
@@ -88,6 +83,26 @@ test("the daily ceiling counts valid requests only, and lifts the next day", asy
     assert.deepEqual(await statusesOf(relay, [{}]), [200]);
 });
 
+test("one address gets a quarter of the day, and being refused uses none of the rest", async (t) => {
+    const relay = await startRelay(t, {
+        env: { RELAY_DAILY_LIMIT: "8", RELAY_TRUST_PROXY: "true" },
+    });
+    const greedy = Array.from({ length: 9 }, (_, host) => forwardedFor(`2001:db8::${host}`));
+    assert.deepEqual(await statusesOf(relay, greedy), [200, 200, ...Array(7).fill(429)]);
+
+    const { body, headers } = await relay.post("/outline", brief, greedy[0]);
+    assert.equal(body.error.code, "address_daily_limit");
+    assert.ok(headers.get("retry-after") > 0);
+    assert.deepEqual(await statusesOf(relay, [forwardedFor("192.0.2.1")]), [200]);
+});
+
+test("the day's limit counts a bad reply, but not what the model's server refused", async (t) => {
+    const replies = [{ status: 401 }, { status: 500 }, "不是大綱"];
+    const env = { RELAY_DAILY_LIMIT: "1" };
+    const relay = await startRelay(t, { env, reply: () => replies.shift() });
+    assert.deepEqual(await statusesOf(relay, [{}, {}, {}, {}]), [502, 502, 502, 429]);
+});
+
 test("only configured browser origins are served", async (t) => {
     const origin = "https://app.example.com";
     const closed = await startRelay(t);
@@ -99,6 +114,7 @@ test("only configured browser origins are served", async (t) => {
         headers: { origin, accept: NDJSON },
     });
     assert.equal(headers.get("access-control-allow-origin"), origin);
+    assert.equal(headers.get("access-control-expose-headers"), "retry-after");
 });
 
 test("model calls over the cap wait their turn, and each has a token limit", async (t) => {
@@ -120,21 +136,21 @@ test("model calls over the cap wait their turn, and each has a token limit", asy
 });
 
 for (const accept of ["application/json", NDJSON]) {
-    test(`cancelling ends every upstream call (${accept})`, { timeout: 20_000 }, async (t) => {
-        const relay = await startRelay(t, {
-            reply: hangOnText,
-            env: { RELAY_MAX_MODEL_CALLS: "2" },
-        });
+    test(`cancelling ends the model call, and is logged (${accept})`, async (t) => {
+        const relay = await startRelay(t, { reply: () => ({ text: "那天。我", hang: true }) });
         const controller = new AbortController();
         relay
             .send("/script", scriptJob, { headers: { accept }, signal: controller.signal })
             .catch(() => {});
-        await until(() => relay.calls.length === 1);
+        await until(() => relay.calls.length > 0);
         controller.abort();
         await Promise.all(relay.calls.map(({ closed }) => closed));
 
-        await relay.post("/outline", brief);
-        assert.equal(relay.calls[1].kind, "outline", "the script did not go on");
+        const [{ call, status, code }, ...others] = relay.logs;
+        assert.deepEqual([call, status, code, others], ["/script", 499, "disconnected", []]);
+
+        await fetch(`${relay.url}/health`);
+        assert.equal(relay.calls.length, 1, "the script did not go on");
     });
 }
 

@@ -29,6 +29,7 @@ test("a bad setting is named, and its value is not repeated", () => {
         ["RELAY_DAILY_LIMIT", "0"],
         ["RELAY_ALLOWED_ORIGINS", "*"],
         ["RELAY_TRUST_PROXY", "maybe"],
+        ["RELAY_REDIS_URL", "localhost"],
     ]) {
         assert.throws(() => readConfig({ [name]: value }), {
             message: new RegExp(`^${name} must`),
@@ -48,7 +49,9 @@ test("the guards are on by default", () => {
         host: "127.0.0.1",
         ratePerMinute: 60,
         dailyLimit: 2000,
-        maxModelCalls: 64,
+        addressDailyLimit: 500,
+        redisUrl: undefined,
+        maxModelCalls: 128,
         allowedOrigins: [],
         trustProxy: false,
         timeoutMs: 90_000,

@@ -17,11 +17,12 @@ const toHistory = (messages) => [
 ];
 
 /** Evaluates the part of `tokens` that the previous call's prompt did not share. */
-const readPrompt = async (sequence, tokens, signal) => {
+const readPrompt = async (sequence, tokens, signal, onStep) => {
     await sequence.adaptStateToTokens(tokens, false);
     for (let start = sequence.nextTokenIndex; start < tokens.length; start += READ_STEP) {
         signal.throwIfAborted();
         await sequence.evaluateWithoutGeneratingNewTokens(tokens.slice(start, start + READ_STEP));
+        onStep();
     }
 };
 
@@ -37,7 +38,7 @@ const generate = async ({ chat, grammarFor }, { messages, schema, maxTokens, sig
     }
 
     // The last token is left for `generateResponse`, which needs one to start from.
-    await readPrompt(chat.sequence, prompt.slice(0, -1), signal);
+    await readPrompt(chat.sequence, prompt.slice(0, -1), signal, () => onText(""));
     const { metadata } = await chat.generateResponse(history, {
         ...SAMPLING,
         grammar: schema && (await grammarFor(schema.schema)),
@@ -60,7 +61,7 @@ export const createEmbeddedModel = (engine) => {
             const readerGone = new AbortController();
             if (signal) addAbortSignal(signal, chunks);
 
-            const onText = (text) => text && chunks.push({ text });
+            const onText = (text) => chunks.push({ text });
             inTurn(() => generate(engine, { ...call, signal: readerGone.signal }, onText)).then(
                 (finishReason) => {
                     chunks.push({ finishReason });

@@ -7,7 +7,8 @@ import { succeeded } from "./processes.js";
 
 const announce = ({ appUrl, phoneUrl, relayUrl }, summary) => {
     const forPhone = [
-        `On a phone, open ${phoneUrl} in Expo Go for SDK 54.`,
+        `On a phone, open ${phoneUrl} in a development build (see docs/phone.md),`,
+        "or on Android in Expo Go for SDK 54, from expo.dev/go. The stores' Expo Go is too new.",
         "Anyone on this network can reach the app and the relay.",
     ];
     const lines = [

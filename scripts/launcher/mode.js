@@ -22,11 +22,10 @@ const demoMode = (scores, env, reason) => ({
 
 const modelMode = ({ model, name, isEmbedded, relayEnv }) => {
     const config = readConfig(relayEnv);
-    const timeoutMs = String(config.timeoutMs);
     return {
         config,
         writer: createWriter(model, config),
-        appEnv: isEmbedded ? { EXPO_PUBLIC_RELAY_TIMEOUT_MS: timeoutMs } : {},
+        appEnv: { EXPO_PUBLIC_RELAY_TIMEOUT_MS: String(config.timeoutMs) },
         summary: [
             isEmbedded
                 ? `Model: ${name}, on this machine. Without a GPU a script takes many minutes.`

@@ -8,7 +8,7 @@ import { ROOT } from "./paths.js";
 
 const ENDPOINT_SETTINGS = ["MODEL_BASE_URL", "MODEL_NAME", "MODEL_API_KEY"];
 
-/** A 30-minute script on a CPU that writes a few tokens a second. */
+/** Calls take turns, so one can wait in silence behind a whole script. */
 const EMBEDDED_TIMEOUT_SECONDS = "3600";
 
 const namedWeights = (name) => {
@@ -24,7 +24,7 @@ const namedWeights = (name) => {
  * @returns {Promise<{model: object, name: string, isEmbedded: boolean, relayEnv: object}>}
  *   `relayEnv` is `env` as `readConfig` should see it: the embedded model gets a long deadline.
  */
-export const openModel = async (env) => {
+export const openModel = async (env, openEmbedded = openEmbeddedModel) => {
     const endpointSetting = ENDPOINT_SETTINGS.find((name) => env[name]);
     if (endpointSetting && env.MODEL_FILE) {
         throw new LaunchError(`MODEL_FILE and ${endpointSetting} are both set. Keep one model.`);
@@ -35,7 +35,7 @@ export const openModel = async (env) => {
     }
     const weights = env.MODEL_FILE ? namedWeights(env.MODEL_FILE) : await locateDefaultWeights(env);
     return {
-        model: await openEmbeddedModel(weights),
+        model: await openEmbedded(weights),
         name: path.basename(weights.file),
         isEmbedded: true,
         relayEnv: {

@@ -1,16 +1,13 @@
-import { existsSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
+import { addSettingsFile } from "../../backend/app/settingsFile.js";
 import { LaunchError } from "./errors.js";
 import { ROOT } from "./paths.js";
 
 const FLAGS = { demo: { type: "boolean" }, phone: { type: "boolean" } };
 
 /** Adds the repository's `.env` to the environment, where a value that is already set wins. */
-export const loadSettingsFile = () => {
-    const file = path.join(ROOT, ".env");
-    if (existsSync(file)) process.loadEnvFile(file);
-};
+export const loadSettingsFile = () => addSettingsFile(path.join(ROOT, ".env"));
 
 const wholeNumber = (name, text, min, max) => {
     const value = /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;

@@ -65,7 +65,13 @@ const collect = async (stream) => {
 test("the embedded model streams text, under a grammar only when given a schema", async () => {
     const { model, seen } = fakeEngine();
     const chunks = await collect(model.stream(call("你好")));
-    assert.deepEqual(chunks, [{ text: "你" }, { text: "好" }, { finishReason: "stop" }]);
+    const afterPrompt = { text: "" };
+    assert.deepEqual(chunks, [
+        afterPrompt,
+        { text: "你" },
+        { text: "好" },
+        { finishReason: "stop" },
+    ]);
 
     await collect(model.stream(call("好", { schema: { name: "a", schema: { type: "string" } } })));
     assert.deepEqual(seen.grammars, [undefined, { json: { type: "string" } }]);
@@ -110,7 +116,7 @@ test("cancel stops the reading of a long prompt and the calls in line, but no ot
 test("a reader that stops early frees the model", async () => {
     const { model, seen } = fakeEngine();
     const stream = model.stream(call("字".repeat(500)));
-    await stream.next();
+    while (!(await stream.next()).value.text);
     await stream.return();
     await collect(model.stream(call("好")));
     assert.match(seen.written, /^字{1,3}好$/);

@@ -5,6 +5,7 @@ import { test } from "node:test";
 import { locateDefaultWeights } from "../embedded/weights.js";
 import { ModelUnavailableError } from "../launcher/errors.js";
 import { chooseMode } from "../launcher/mode.js";
+import { openModel } from "../launcher/model.js";
 import { serverAnswering, temporaryFolder } from "./support.js";
 
 const START = { demo: false, scores: [3, 8] };
@@ -15,7 +16,7 @@ test("a configured endpoint runs the real writer with the usual timeout", async 
     const { writer, config, appEnv, summary } = await chooseMode(START, ENDPOINT);
     assert.equal(writer.standIn, false);
     assert.equal(config.timeoutMs, 90_000);
-    assert.deepEqual(appEnv, {});
+    assert.deepEqual(appEnv, { EXPO_PUBLIC_RELAY_TIMEOUT_MS: "90000" });
     assert.deepEqual(summary, ["Model: writer, at http://127.0.0.1:8080"]);
 });
 
@@ -30,12 +31,18 @@ test("a MODEL_FILE that is absent, or beside an endpoint, stops the start", asyn
     await assert.rejects(chooseMode(START, { ...ENDPOINT, MODEL_FILE: "a.gguf" }), /both set/);
 });
 
-test("with the embedded model the app waits as long as the relay", async () => {
-    const relayEnv = { RELAY_TIMEOUT_SECONDS: "3600" };
-    const open = async () => ({ model: {}, name: WEIGHTS, isEmbedded: true, relayEnv });
-    const { config, appEnv } = await chooseMode(START, {}, open);
-    assert.equal(config.timeoutMs, 3_600_000);
-    assert.deepEqual(appEnv, { EXPO_PUBLIC_RELAY_TIMEOUT_MS: "3600000" });
+test("the app waits as long as the relay: an hour for the embedded model, or what is set", async (t) => {
+    const embedded = { MODEL_FILE: path.join(temporaryFolder(t, { [WEIGHTS]: "" }), WEIGHTS) };
+    const open = (env) => openModel(env, async () => ({}));
+    for (const [env, milliseconds] of [
+        [embedded, 3_600_000],
+        [{ ...embedded, RELAY_TIMEOUT_SECONDS: "20" }, 20_000],
+        [{ ...ENDPOINT, RELAY_TIMEOUT_SECONDS: "600" }, 600_000],
+    ]) {
+        const { config, appEnv } = await chooseMode(START, env, open);
+        assert.equal(config.timeoutMs, milliseconds);
+        assert.deepEqual(appEnv, { EXPO_PUBLIC_RELAY_TIMEOUT_MS: String(milliseconds) });
+    }
 });
 
 test("an embedded model that can't be had starts the demo, and says why", async () => {

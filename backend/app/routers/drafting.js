@@ -3,7 +3,8 @@ import { PassThrough } from "node:stream";
 import { CALLS, errorReply, NDJSON, streamLine } from "@youliao/contract";
 import { RelayError } from "../errors.js";
 import { reportFailure } from "./failures.js";
-import { guardSpending } from "./guards.js";
+import { guardValueCount } from "./guards.js";
+import { guardSpending } from "./spending.js";
 
 /**
  * Runs work under a signal that fires at the overall cap, when the client leaves, and when the work
@@ -19,19 +20,29 @@ const supervise = (reply, maxRequestMs, work) =>
             controller.abort();
         };
         reply.raw.once("close", stop);
+        if (reply.raw.destroyed) stop();
         work(controller.signal).then(resolve, reject).finally(stop);
     });
 
-const sendLines = (request, reply, run) => {
+/** The stream opens with its first event, so that "busy" can still be a status with Retry-After. */
+const sendLines = async (request, reply, run) => {
     const lines = new PassThrough();
-    const send = (line) => lines.writable && lines.write(`${JSON.stringify(line)}\n`);
-    run(send)
-        .then(
-            (result) => send({ type: "done", result }),
-            (cause) => send({ type: "error", error: reportFailure(request, cause).error }),
-        )
-        .finally(() => lines.end());
-    return reply.type(`${NDJSON}; charset=utf-8`).header("x-accel-buffering", "no").send(lines);
+    let isOpen = false;
+    const send = (line) => {
+        if (!isOpen)
+            reply.type(`${NDJSON}; charset=utf-8`).header("x-accel-buffering", "no").send(lines);
+        isOpen = true;
+        if (lines.writable) lines.write(`${JSON.stringify(line)}\n`);
+    };
+    try {
+        send({ type: "done", result: await run(send) });
+    } catch (cause) {
+        if (!isOpen && cause.code === "model_busy") throw cause;
+        send({ type: "error", error: reportFailure(request, cause).error });
+    } finally {
+        lines.end();
+    }
+    return reply;
 };
 
 const schemaOf = (name, { request, reply }) => {
@@ -47,8 +58,9 @@ const schemaOf = (name, { request, reply }) => {
 };
 
 /** The five generation calls, each served by the writer's method of the same name. */
-export const draftingRouter = async (app, { config, writer }) => {
-    await guardSpending(app, config);
+export const draftingRouter = async (app, { config, writer, log }) => {
+    await guardSpending(app, config, log);
+    app.addHook("preValidation", guardValueCount);
 
     for (const [name, call] of Object.entries(CALLS)) {
         app.post(call.path, { schema: schemaOf(name, call) }, (request, reply) => {
@@ -58,6 +70,9 @@ export const draftingRouter = async (app, { config, writer }) => {
                     const { data, success } = call.reply.safeParse(result);
                     if (!success) throw new RelayError("model_wrong_shape");
                     return data;
+                }).catch(async (error) => {
+                    if (error.isFree) await request.refund();
+                    throw error;
                 });
             const wantsLines = request.headers.accept?.includes(NDJSON);
             return wantsLines ? sendLines(request, reply, run) : run(() => {});

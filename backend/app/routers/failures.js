@@ -18,13 +18,14 @@ const inOwnWords = (error) => {
  * Other errors' messages can quote the host's text, so only their code location is kept.
  */
 export const reportFailure = (request, cause) => {
-    const { code, message, statusCode, upstreamStatus } = inOwnWords(cause);
+    const { code, message, statusCode, upstreamStatus, retryAfter } = inOwnWords(cause);
     const at = code === "internal" ? cause.stack?.match(/\(?(file:\S+:\d+)/)?.[1] : undefined;
     request.failure = { code, upstreamStatus, at };
-    return { statusCode, error: { code, message } };
+    return { statusCode, retryAfter, error: { code, message } };
 };
 
 export const sendFailure = (cause, request, reply) => {
-    const { statusCode, error } = reportFailure(request, cause);
+    const { statusCode, retryAfter, error } = reportFailure(request, cause);
+    if (retryAfter !== undefined) reply.header("retry-after", Math.ceil(retryAfter));
     return reply.code(statusCode).send({ error });
 };

@@ -1,30 +1,30 @@
 import cors from "@fastify/cors";
-import rateLimit from "@fastify/rate-limit";
 import { RelayError } from "../errors.js";
 
-const DAY_MS = 86_400_000;
+/** Several times what a request with every list full holds. */
+const MOST_VALUES = 5000;
 
 /** Refuses unlisted browser origins outright, since CORS alone would only hide the reply. */
 export const guardOrigins = async (app, { allowedOrigins }) => {
     app.addHook("onRequest", async ({ headers: { origin } }) => {
         if (origin && !allowedOrigins.includes(origin)) throw new RelayError("origin_not_allowed");
     });
-    await app.register(cors, { origin: allowedOrigins, methods: ["GET", "POST"], maxAge: 600 });
+    await app.register(cors, {
+        origin: allowedOrigins,
+        methods: ["GET", "POST"],
+        exposedHeaders: ["retry-after"],
+        maxAge: 600,
+    });
 };
 
-/** Limits each address by the minute, and all valid requests by the UTC day. */
-export const guardSpending = async (app, { ratePerMinute, dailyLimit }) => {
-    await app.register(rateLimit, {
-        max: ratePerMinute,
-        timeWindow: 60_000,
-        errorResponseBuilder: () => new RelayError("rate_limited"),
-    });
-
-    let spent = { day: 0, requests: 0 };
-    app.addHook("preHandler", async () => {
-        const day = Math.floor(Date.now() / DAY_MS);
-        if (day !== spent.day) spent = { day, requests: 0 };
-        if (spent.requests >= dailyLimit) throw new RelayError("daily_limit");
-        spent.requests += 1;
-    });
+/** Validation describes every bad item, which for a list of a million would hold everyone up. */
+export const guardValueCount = async ({ body }) => {
+    const values = [body];
+    for (const value of values) {
+        if (typeof value !== "object" || value === null) continue;
+        const inner = Array.isArray(value) ? value : Object.values(value);
+        if (values.length + inner.length > MOST_VALUES)
+            throw new RelayError("invalid_request", { message: "body: has too many items" });
+        values.push(...inner);
+    }
 };

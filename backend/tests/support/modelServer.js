@@ -17,20 +17,22 @@ const describe = (body) => {
  * A chat-completions server on loopback.
  *
  * @param {object} [options]
- * @param {Function} [options.reply] Given `{kind, schema, prompt, body}`, returns the text, or
- *   `{text, reasoning, finishReason, delta, error, hang}`, or `{status, error}`, or nothing for a sample.
+ * @param {Function} [options.reply] Given `{kind, schema, prompt, body, url}`, returns the text, or
+ *   `{text, reasoning, finishReason, delta, error, hang, promptTokens}`, or
+ *   `{status, headers, error | body}`, or nothing for a sample.
  * @param {{firstTokenMs: number, tokensPerSecond: number}} [options.pace] For each call.
  */
 export const startModelServer = async ({ reply = () => {}, pace } = {}) => {
     const calls = [];
 
-    const stream = async (response, answer) => {
+    const stream = async (response, answer, call) => {
         const { text = "", reasoning = "", finishReason = "stop", delta, error, hang } = answer;
         const deltas = [
             ...tokensOf(reasoning).map((token) => ({ reasoning_content: token })),
             ...tokensOf(text).map((content) => ({ content })),
         ];
-        const send = (choices) => response.write(`data: ${JSON.stringify({ choices })}\n\n`);
+        const send = (choices, usage) =>
+            response.write(`data: ${JSON.stringify({ choices, usage })}\n\n`);
         response.writeHead(200, { "content-type": "text/event-stream" });
         const start = performance.now() + (pace?.firstTokenMs ?? 0);
         for (const [index, token] of deltas.entries()) {
@@ -44,22 +46,27 @@ export const startModelServer = async ({ reply = () => {}, pace } = {}) => {
         if (hang) return;
         if (error) response.write(`data: ${JSON.stringify({ error })}\n\n`);
         if (finishReason) send([{ delta: delta ?? {}, finish_reason: finishReason }]);
-        send([]);
+        const usage = { prompt_tokens: answer.promptTokens, completion_tokens: deltas.length };
+        if (call.body.stream_options?.include_usage) send([], usage);
         response.end("data: [DONE]\n\n");
     };
 
     const server = createServer(async (request, response) => {
         const body = await json(request);
-        const call = { ...describe(body), body, headers: request.headers, isOpen: true };
+        const { headers, url } = request;
+        const call = { ...describe(body), body, headers, url, at: performance.now(), isOpen: true };
         call.closed = once(response, "close").then(() => (call.isOpen = false));
         calls.push(call);
 
         const given = (await reply(call)) ?? sampleReply(call);
         const answer = typeof given === "string" ? { text: given } : given;
         call.reply = answer.text ?? "";
-        if (!answer.status) return stream(response, answer);
-        response.writeHead(answer.status, { "content-type": "application/json" });
-        response.end(JSON.stringify({ error: answer.error }));
+        if (!answer.status) return stream(response, answer, call);
+        response.writeHead(answer.status, {
+            "content-type": "application/json",
+            ...answer.headers,
+        });
+        response.end(JSON.stringify(answer.body ?? { error: answer.error }));
     });
     await once(server.listen({ port: 0, host: "127.0.0.1", backlog: 4096 }), "listening");
 

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { NDJSON } from "@youliao/contract";
 import {
     createChatModel,
@@ -25,10 +26,24 @@ export const scriptOf = (...bodies) => ({
     sections: bodies.map((body, index) => ({ heading: `第${index + 1}層`, body })),
 });
 
+export const forwardedFor = (addresses) => ({ headers: { "x-forwarded-for": addresses } });
+
+export const until = async (condition) => {
+    for (let tries = 0; !condition(); tries += 1) {
+        if (tries === 4000) throw new Error(`Never came true: ${condition}`);
+        await sleep(5);
+    }
+};
+
 /** The real relay over a loopback model, both closed when the test ends. */
-export const startRelay = async (t, { reply, env, pace } = {}) => {
+export const startRelay = async (t, { reply, env, pace, query = "" } = {}) => {
     const model = await startModelServer({ reply, pace });
-    const settings = { RELAY_PORT: "0", MODEL_BASE_URL: model.url, MODEL_NAME: "sample", ...env };
+    const settings = {
+        RELAY_PORT: "0",
+        MODEL_BASE_URL: model.url + query,
+        MODEL_NAME: "sample",
+        ...env,
+    };
     const config = readConfig(settings);
     const logs = [];
     const writer = createWriter(createChatModel(readModelConfig(settings)), config);

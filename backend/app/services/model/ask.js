@@ -32,7 +32,7 @@ const toJsonSchema = (schema) => {
  *
  * @param {import("./chatModel.js").Model} model
  * @param {object} options
- * @param {(work: Function) => Promise} options.inTurn Runs a call once there is room for it.
+ * @param {(work: Function, signal: AbortSignal) => Promise} options.inTurn Runs a call once there is room for it.
  * @param {number} options.timeoutMs How long a call may go without progress.
  * @param {() => void} options.onProgress
  */
@@ -49,11 +49,17 @@ export const createAsker = (model, { inTurn, ...watch }) => {
 
     /**
      * `onChunk` gets the answer as it arrives, and stops the model by throwing. `onRestart` says
-     * that the chunks so far were reasoning after all. Only a broken reply is an error.
+     * that the chunks so far are void. Only a broken reply is an error.
      */
     const text = async (call) => {
-        const { answer, finish } = await inTurn(() => complete(call));
+        const { answer, finish } = await inTurn(() => complete(call), call.signal).catch(
+            (error) => {
+                if (error.voidsReply) call.onRestart?.();
+                throw error;
+            },
+        );
         if (finish === "content_filter") throw new RelayError("model_refused");
+        if (finish === "length" && !answer) throw new RelayError("model_reasoning_limit");
         if (finish !== "stop") throw new RelayError("model_cut_short");
         if (!answer) throw new RelayError("model_empty");
         return answer;

@@ -1,97 +1,78 @@
-import { createParser } from "eventsource-parser";
-import OpenAI from "openai";
-import { RelayError } from "../../errors.js";
+import { CONTEXT_TOO_SMALL, RelayError } from "../../errors.js";
+import { connectChatServer } from "./chatServer.js";
+import { filledContext, wasPromptCut } from "./context.js";
+import { ServerError } from "./serverError.js";
 
 /**
+ * Every part of a stream counts as progress, also one with no text.
+ *
  * @typedef {object} Model
  * @property {(call: {messages: object[], schema?: {name: string, schema: object}, maxTokens: number,
  *   signal: AbortSignal}) => AsyncIterable<{text?: string, finishReason?: string}>} stream
  */
 
-/** An upstream error can quote the prompt or the key, so only its status is kept. */
-const withoutDetails = ({ status, code }) => {
-    const busyOrDown = status === 429 ? "model_busy" : "model_unavailable";
-    return new RelayError(code === "content_filter" ? "model_refused" : busyOrDown, {
-        upstreamStatus: status,
+const ALLOWANCE_TOO_SMALL =
+    "The text is more than the model's server takes at once. Raise the account's tokens a minute.";
+
+/** An upstream error can quote the prompt or the key, so only its cause and status are kept. */
+const inOwnWords = (error, isFree) => {
+    if (error instanceof RelayError) return error;
+    if (!(error instanceof ServerError)) return new RelayError("model_unavailable", { isFree });
+    return new RelayError(error.code, {
+        message: { context: CONTEXT_TOO_SMALL, allowance: ALLOWANCE_TOO_SMALL }[error.cause],
+        upstreamStatus: error.status,
+        retryAfter: error.cause === "busy" ? (error.retryAfter ?? 10) : undefined,
+        isFree,
     });
 };
 
-/**
- * The events of a streamed reply, in the batches in which they arrive. The client's own reader
- * takes longer over a script than all the rest of the relay.
- */
-async function* batchesOf(response) {
-    const batch = [];
-    const parser = createParser({
-        onEvent: ({ data }) => data.startsWith("[DONE]") || batch.push(JSON.parse(data)),
-    });
-    const decoder = new TextDecoder();
-    for await (const bytes of response.body) {
-        parser.feed(decoder.decode(bytes, { stream: true }));
-        if (batch.length > 0) yield batch.splice(0);
-    }
-}
+/** @returns {Model & {dialect: object}} A model behind any chat-completions server. */
+export const createChatModel = ({ reasoningTokens, ...address }) => {
+    const { send, dialect } = connectChatServer(address);
 
-const joinEvents = (events) => {
-    const part = { text: "" };
-    for (const { choices, error } of events) {
-        if (error) throw error;
-        const { delta, finish_reason: finishReason } = choices?.[0] ?? {};
-        if (delta?.refusal) return { finishReason: "content_filter" };
-        part.text += delta?.content ?? "";
-        part.finishReason = finishReason ?? part.finishReason;
-    }
-    return part;
-};
-
-/** @returns {Model} A model behind any chat-completions server. */
-export const createChatModel = ({ baseUrl, name, apiKey, reasoningTokens }) => {
-    const client = new OpenAI({
-        baseURL: baseUrl,
-        apiKey: apiKey ?? "unset",
-        organization: null,
-        project: null,
-        maxRetries: 0,
-        logLevel: "off",
-    });
-
-    // Some servers silently ignore the newer field, which would lift the limit. Those that want it
-    // say so, and get it from then on.
-    let limitField = "max_tokens";
-
-    const open = async (call) => {
-        const { messages, schema, maxTokens, signal } = call;
-        const field = limitField;
-        const body = {
-            model: name,
-            messages,
-            stream: true,
-            [field]: maxTokens + reasoningTokens,
-            ...(schema && {
-                response_format: { type: "json_schema", json_schema: { ...schema, strict: true } },
-            }),
-        };
+    const countTokens = async (messages, signal) => {
+        let tokens;
         try {
-            return await client.chat.completions.create(body, { signal }).asResponse();
-        } catch (error) {
-            const wantsNewer = error.code === "unsupported_parameter" && error.param === field;
-            if (!wantsNewer || field !== "max_tokens") throw error;
-            limitField = "max_completion_tokens";
-            return open(call);
+            for await (const { usage } of send({ messages, limit: 1, signal }))
+                tokens = usage?.prompt_tokens ?? tokens;
+        } catch {
+            // A count that can't be had is no reason to throw a finished reply away.
         }
+        return tokens;
+    };
+
+    const requireRoom = async ({ messages, signal }, { finishReason, usage, hasNoLimit }) => {
+        const ranOut = finishReason === "length" && (hasNoLimit || filledContext(usage));
+        const count = (longer) => countTokens(longer, signal);
+        const voidsReply = await wasPromptCut(messages, usage?.prompt_tokens, count);
+        if (ranOut || voidsReply)
+            throw new RelayError("too_large", { message: CONTEXT_TOO_SMALL, voidsReply });
     };
 
     return {
-        async *stream(call) {
+        dialect,
+        async *stream({ maxTokens, ...call }) {
+            const end = {};
+            let [hasText, isFree] = [false, true];
+            let thoughts = "";
             try {
-                for await (const events of batchesOf(await open(call))) {
-                    const part = joinEvents(events);
-                    yield part;
-                    if (part.finishReason === "content_filter") return;
+                for await (const part of send({ ...call, limit: maxTokens + reasoningTokens })) {
+                    hasText ||= Boolean(part.text?.trim());
+                    isFree &&= !part.text && !part.reasoning;
+                    if (call.schema && !hasText) thoughts += part.reasoning ?? "";
+                    end.finishReason ||= part.finishReason;
+                    end.usage = part.usage ?? end.usage;
+                    end.hasNoLimit = part.hasNoLimit;
+                    yield { text: part.text };
+                    if (end.finishReason === "content_filter") break;
                 }
+                await requireRoom(call, end);
             } catch (error) {
-                throw withoutDetails(error);
+                throw inOwnWords(error, isFree);
             }
+            // Under a schema, some servers hand over a thinking model's whole answer as reasoning.
+            const isMisfiled = !hasText && end.finishReason === "stop" && /^\s*\{/.test(thoughts);
+            yield { text: isMisfiled ? thoughts : "", finishReason: end.finishReason };
         },
     };
 };
