@@ -56,7 +56,7 @@ test("an embedded model that can't be had starts the demo, and says why", async 
 test("the demo opens no model, and gives the scripted scores", async () => {
     const { writer } = await chooseMode({ demo: true, scores: [7] }, ENDPOINT, assert.fail);
     const script = { sections: [{ heading: "開場", body: "大家好。" }] };
-    assert.equal((await writer.bland({ script }, {})).score, 7);
+    assert.equal((await writer.bland({ script }, { emit() {} })).score, 7);
 });
 
 test("weights that the hub offers are located with one request and no download", async (t) => {
