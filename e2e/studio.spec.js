@@ -88,7 +88,7 @@ test("acceptance 7: 10 s with a pause give one take of that length, which plays 
         };
     });
     await button(page, "播放「錄音 1」").click();
-    await expect(button(page, "停止播放「錄音 1」")).toBeVisible();
+    await expect(button(page, "暫停播放「錄音 1」")).toBeVisible();
     await page.waitForFunction(() => window.player?.ended && window.player.currentTime > 9);
     await expect(button(page, "播放「錄音 1」")).toBeVisible();
 });
@@ -100,6 +100,8 @@ test("a reload in mid-take keeps what had been recorded", async ({ page }) => {
     await untilSecond(page, 4);
     await page.reload();
 
+    await expect(page.getByRole("dialog")).toContainText("已救回錄音");
+    await answerDialog(page, "知道了");
     await expect(takes(page)).toHaveCount(1);
     expect((await decodeFirstTake(page)).seconds).toBeGreaterThan(2);
 });

@@ -1,5 +1,5 @@
 import { IS_RELEASE } from "../constants/build";
-import { recoverTakes } from "../context/takeRecovery";
+import { recoverTakes } from "./takeRecovery";
 import { verifyEntitlement } from "../context/useBillingStore";
 import { useLaunchStore } from "../context/useLaunchStore";
 import { loadLibrary } from "../context/useLibraryStore";

@@ -1,13 +1,8 @@
 import { useNavigation } from "expo-router";
 import { useEffect } from "react";
+import { pauseTake, resumeTake, stopTake } from "../actions/recorder";
 import { askToConfirm } from "../context/useDialogStore";
-import {
-    pauseTake,
-    resumeTake,
-    selectIsMidTake,
-    stopTake,
-    useRecorderStore,
-} from "../context/useRecorderStore";
+import { selectIsMidTake, useRecorderStore } from "../context/useRecorderStore";
 import { getStrings } from "../context/useSettingsStore";
 
 /** Holds the take while the host decides, and resolves to whether it is saved and they may go. */

@@ -1,7 +1,10 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { ScrollView } from "react-native";
-import { enterStudio, useRecorderStore } from "../../context/useRecorderStore";
+import { stopPlaying } from "../../actions/playback";
+import { enterStudio, startTake } from "../../actions/recorder";
+import { usePlaybackStore } from "../../context/usePlaybackStore";
+import { useRecorderStore } from "../../context/useRecorderStore";
 import { useRecord } from "../../hooks/useEpisode";
 import { useStrings } from "../../hooks/useStrings";
 import { useTakeGuard } from "../../hooks/useTakeGuard";
@@ -9,6 +12,7 @@ import { toParagraphs } from "../../rules/prompter";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import Screen from "../ui/Screen";
+import Player from "./Player";
 import PrompterSettings from "./PrompterSettings";
 import TakeShelf from "./TakeShelf";
 import Teleprompter from "./Teleprompter";
@@ -20,6 +24,7 @@ const Studio = ({ episodeId }) => {
     const paragraphs = useMemo(() => toParagraphs(sections ?? []), [sections]);
     const hasScript = paragraphs.length > 0;
     const phase = useRecorderStore((state) => state.phase);
+    const hasPlayer = usePlaybackStore((state) => state.take !== null);
     const [isRehearsing, setIsRehearsing] = useState(false);
     const teleprompter = useRef(null);
     if (isRehearsing && phase !== "idle") setIsRehearsing(false);
@@ -43,11 +48,15 @@ const Studio = ({ episodeId }) => {
             }
             footer={
                 <>
-                    {hasScript && <PrompterSettings />}
+                    {hasPlayer ? <Player /> : hasScript && <PrompterSettings />}
                     <Transport
                         canRehearse={hasScript}
                         isRehearsing={isRehearsing}
-                        onRehearse={setIsRehearsing}
+                        onRehearse={(isOn) => {
+                            stopPlaying();
+                            setIsRehearsing(isOn);
+                        }}
+                        onRecord={() => startTake(0)}
                     />
                 </>
             }

@@ -1,10 +1,6 @@
 import { View } from "react-native";
-import {
-    askToDeleteTake,
-    askToRenameTake,
-    copyTakeOut,
-    togglePlaying,
-} from "../../context/takeActions";
+import { togglePlaying } from "../../actions/playback";
+import { askToDeleteTake, askToRenameTake, copyTakeOut } from "../../actions/takeActions";
 import { usePlaybackStore } from "../../context/usePlaybackStore";
 import { showNotice } from "../../context/useRecorderStore";
 import { useStrings } from "../../hooks/useStrings";
@@ -14,7 +10,8 @@ import IconButton from "../ui/IconButton";
 
 const TakeRow = ({ take }) => {
     const { studio } = useStrings();
-    const isPlaying = usePlaybackStore((state) => state.playingId === take.id);
+    const isLoaded = usePlaybackStore((state) => state.take?.id === take.id);
+    const isPlaying = usePlaybackStore((state) => isLoaded && state.isPlaying);
     const action = (icon, label, act, tone) => (
         <IconButton
             icon={icon}
@@ -30,10 +27,10 @@ const TakeRow = ({ take }) => {
     return (
         <View role="listitem" className="flex-row items-center rounded-card bg-card p-1">
             {isPlaying
-                ? action("stop", studio.stopPlaying, togglePlaying, "danger")
+                ? action("pause", studio.pausePlaying, togglePlaying, "danger")
                 : action("play", studio.play, togglePlaying, "ink")}
             <View className="flex-1">
-                <AppText variant="label" tone={isPlaying ? "danger" : "ink"} numberOfLines={2}>
+                <AppText variant="label" tone={isLoaded ? "danger" : "ink"} numberOfLines={2}>
                     {take.name}
                 </AppText>
                 <AppText variant="caption" tone="muted">

@@ -1,38 +1,56 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useRecorderStore } from "../../context/useRecorderStore";
 import { useRecord } from "../../hooks/useEpisode";
 import { useStrings } from "../../hooks/useStrings";
 import RecorderNotice from "./RecorderNotice";
 import TakeRow from "./TakeRow";
 
-const selectNotice = ({ notice, hasUnsaved, phase }) =>
-    notice ?? (hasUnsaved && phase === "idle" ? "unsaved" : null);
+const selectNotice = ({ notice, hasUnsaved, isOnEarphones, phase }) => {
+    if (notice) return notice;
+    if (phase === "idle") return hasUnsaved ? "unsaved" : null;
+    return isOnEarphones ? "earphones" : null;
+};
 
-/** Under the script: what the recorder has to say and, between takes, the takes, newest first. */
+/** A take and a half on the smallest phones, so that the script keeps its lines; three on most. */
+const listHeightIn = (windowHeight) => Math.min(208, Math.max(92, 0.4 * windowHeight - 135));
+
+/**
+ * Under the script: what the recorder has to say and, between takes, the takes, newest first. The
+ * list stands on the footer, so a notice above it never moves it under the finger.
+ */
 const TakeShelf = ({ episodeId }) => {
     const { studio } = useStrings();
+    const { height } = useWindowDimensions();
     const notice = useRecorderStore(selectNotice);
     const isIdle = useRecorderStore((state) => state.phase === "idle");
     const takes = useRecord(episodeId, "recordings");
-    if (!notice && !(isIdle && takes)) return null;
 
     return (
-        <ScrollView
-            // A new notice starts the shelf at its top, where the notice is.
-            key={notice}
-            tabIndex={0}
-            className={`grow-0 border-t border-divider ${notice ? "max-h-[60%]" : "max-h-[34%]"}`}
-            contentContainerClassName="gap-2 px-4 py-2"
-        >
-            {notice && <RecorderNotice notice={notice} />}
-            {isIdle && takes && (
-                <View role="list" aria-label={studio.takes} className="gap-2">
-                    {[...takes].reverse().map((take) => (
-                        <TakeRow key={take.id} take={{ ...take, episodeId }} />
-                    ))}
-                </View>
+        <>
+            {notice && (
+                <ScrollView
+                    tabIndex={0}
+                    className="max-h-[60%] grow-0"
+                    contentContainerClassName="px-4 py-2"
+                >
+                    <RecorderNotice notice={notice} />
+                </ScrollView>
             )}
-        </ScrollView>
+            {isIdle && takes && notice !== "denied" && (
+                <ScrollView
+                    testID="takes"
+                    className="shrink-0 grow-0 border-t border-divider"
+                    style={{ maxHeight: listHeightIn(height) }}
+                    contentContainerClassName="px-4 py-2"
+                >
+                    <View role="list" aria-label={studio.takes} className="gap-2">
+                        {[...takes].reverse().map((take) => (
+                            <TakeRow key={take.id} take={{ ...take, episodeId }} />
+                        ))}
+                    </View>
+                </ScrollView>
+            )}
+        </>
     );
 };
 

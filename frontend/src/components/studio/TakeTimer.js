@@ -3,11 +3,12 @@ import { useRecorderStore } from "../../context/useRecorderStore";
 import { useStrings } from "../../hooks/useStrings";
 import { formatClock } from "../../rules/formatting";
 import AppText from "../ui/AppText";
+import LevelMeter from "./LevelMeter";
 
 const MONOSPACED = { fontFamily: Platform.OS === "ios" ? "Menlo" : "monospace" };
 const TONES = { recording: "danger", paused: "warning" };
 
-/** The only part of the Studio that is drawn again as time passes. */
+/** The clock and the level: all that is drawn again as a take goes on. */
 const TakeTimer = () => {
     const { studio } = useStrings();
     const phase = useRecorderStore((state) => state.phase);
@@ -23,6 +24,7 @@ const TakeTimer = () => {
             >
                 {clock}
             </AppText>
+            <LevelMeter />
             <AppText variant="label" tone={TONES[phase] ?? "muted"} aria-live="polite">
                 {studio.phases[phase]}
             </AppText>

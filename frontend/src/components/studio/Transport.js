@@ -1,12 +1,6 @@
 import { Pressable, View } from "react-native";
-import {
-    pauseTake,
-    resumeTake,
-    selectIsMidTake,
-    startTake,
-    stopTake,
-    useRecorderStore,
-} from "../../context/useRecorderStore";
+import { pauseTake, resumeTake, stopTake } from "../../actions/recorder";
+import { selectIsMidTake, useRecorderStore } from "../../context/useRecorderStore";
 import { useStrings } from "../../hooks/useStrings";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
@@ -36,7 +30,7 @@ const RoundButton = ({ icon, label, onPress, isMain, disabled }) => (
 );
 
 /** The timer, Record or Pause or Resume, and beside it Stop, or Rehearse between takes. */
-const Transport = ({ canRehearse, isRehearsing, onRehearse }) => {
+const Transport = ({ canRehearse, isRehearsing, onRehearse, onRecord }) => {
     const { studio } = useStrings();
     const phase = useRecorderStore((state) => state.phase);
     const isMidTake = useRecorderStore(selectIsMidTake);
@@ -46,7 +40,7 @@ const Transport = ({ canRehearse, isRehearsing, onRehearse }) => {
     }[phase] ?? {
         icon: "mic",
         label: studio.record,
-        onPress: startTake,
+        onPress: onRecord,
         disabled: phase !== "idle",
     };
 

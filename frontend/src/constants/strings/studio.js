@@ -19,6 +19,7 @@ export const zhHant = {
         pause: "暫停",
         resume: "繼續",
         stop: "停止",
+        inputLevel: "收音音量",
         phases: {
             idle: "可以開錄",
             starting: "準備中",
@@ -30,7 +31,11 @@ export const zhHant = {
         takes: "錄音檔",
         takeName: (number) => `錄音 ${number}`,
         play: (name) => `播放「${name}」`,
-        stopPlaying: (name) => `停止播放「${name}」`,
+        pausePlaying: (name) => `暫停播放「${name}」`,
+        stopPlaying: "停止播放",
+        position: "播放位置",
+        skipBack: (seconds) => `倒退 ${seconds} 秒`,
+        skipForward: (seconds) => `快轉 ${seconds} 秒`,
         rename: (name) => `重新命名「${name}」`,
         copyOut: (name) => `把「${name}」複製到資料夾`,
         remove: (name) => `刪除「${name}」`,
@@ -52,6 +57,20 @@ export const zhHant = {
                 `只剩 ${megabytes} MB，大約還能錄 ${minutes} 分鐘。空間用完前會自動停止並儲存。`,
             confirmLabel: "開始錄音",
         },
+        unfilled: {
+            title: "講稿還有空沒填",
+            message: (count) => `還有 ${count} 處〔　〕等你補上，唸到那裡得臨場發揮。`,
+            confirmLabel: "照樣開錄",
+        },
+        recovery: {
+            title: "已救回錄音",
+            leftTitle: "有一段錄音還沒存好",
+            playable: ({ episode, name, length }) =>
+                `「${episode}」上次沒存完的錄音，已存成「${name}」，長 ${length}。`,
+            damaged: ({ episode, name, length }) =>
+                `「${episode}」上次沒存完的錄音約 ${length}，檔案不完整，無法播放。已原樣留在「${name}」，可以複製出去修復。`,
+            left: "沒存好的錄音檔案還在。請清出一些空間，再打開那一集的錄音室。",
+        },
         openSettings: "開啟系統設定",
         settingsByHand: {
             title: "請手動開啟麥克風",
@@ -63,6 +82,8 @@ export const zhHant = {
             denied: "錄音需要麥克風權限，請到系統設定開啟。錄音只會存在這支手機，不會上傳。",
             microphoneBusy: "現在無法使用麥克風。請結束通話或其他正在錄音的 App，再試一次。",
             interrupted: "錄音被打斷，已經暫停。可以繼續錄，或按停止存檔。",
+            silent: "麥克風完全收不到聲音，已經暫停。請確認沒有在通話、麥克風沒被靜音，再按繼續。",
+            earphones: "現在是用耳機的麥克風收音，音質可能比較差。",
             noSpace: "儲存空間不足，無法錄音。請先清出一些空間。",
             timeLimit: "已達單次 3 小時的上限，錄音已停止並儲存。",
             spaceRanOut: "儲存空間快用完了，錄音已停止並儲存。",
@@ -101,6 +122,7 @@ export const en = {
         pause: "Pause",
         resume: "Resume",
         stop: "Stop",
+        inputLevel: "Input level",
         phases: {
             idle: "Ready",
             starting: "Starting",
@@ -112,7 +134,11 @@ export const en = {
         takes: "Takes",
         takeName: (number) => `Take ${number}`,
         play: (name) => `Play ${name}`,
-        stopPlaying: (name) => `Stop playing ${name}`,
+        pausePlaying: (name) => `Pause ${name}`,
+        stopPlaying: "Stop playing",
+        position: "Playback position",
+        skipBack: (seconds) => `Back ${seconds} seconds`,
+        skipForward: (seconds) => `Forward ${seconds} seconds`,
         rename: (name) => `Rename ${name}`,
         copyOut: (name) => `Copy ${name} to a folder`,
         remove: (name) => `Delete ${name}`,
@@ -134,6 +160,21 @@ export const en = {
                 `${megabytes} MB is left, enough for about ${minutes} min. The take stops and is saved before it runs out.`,
             confirmLabel: "Record",
         },
+        unfilled: {
+            title: "The script still has gaps",
+            message: (count) =>
+                `Placeholders left to fill: ${count}. You will have to ad-lib there.`,
+            confirmLabel: "Record anyway",
+        },
+        recovery: {
+            title: "Take recovered",
+            leftTitle: "A take isn't saved yet",
+            playable: ({ episode, name, length }) =>
+                `An unfinished take of “${episode}” is now saved as “${name}”, ${length} long.`,
+            damaged: ({ episode, name, length }) =>
+                `An unfinished take of “${episode}”, about ${length} long, can't be played. It is kept as “${name}”, so you can copy it out for repair.`,
+            left: "The unsaved audio is still here. Free some storage, then open that episode's Studio.",
+        },
         openSettings: "Open system settings",
         settingsByHand: {
             title: "Allow the microphone by hand",
@@ -146,6 +187,8 @@ export const en = {
             microphoneBusy:
                 "The microphone isn't available. End any call or other recording, and try again.",
             interrupted: "The take was interrupted and is paused. Resume it, or stop to save it.",
+            silent: "The microphone gives no signal, so the take is paused. End any call, check that it isn't muted, and resume.",
+            earphones: "Your earphones are the microphone, and may sound worse.",
             noSpace: "There is no room to record. Free some storage first.",
             timeLimit: "The take reached the 3-hour limit, and was stopped and saved.",
             spaceRanOut: "Storage was about to run out, so the take was stopped and saved.",

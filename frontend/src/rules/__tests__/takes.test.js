@@ -4,8 +4,8 @@ import { describeSpace, nextTakeName, toFileName } from "../takes";
 const RUNS = { seed: 7, numRuns: 100 };
 const nameFor = (number) => `Take ${number}`;
 
-test("free space is told in megabytes and in minutes before the reserve", () => {
-    expect(describeSpace(150_000_000)).toEqual({ megabytes: 150, minutes: 135 });
+test("free space is told in megabytes and in minutes that leave room to finish the take", () => {
+    expect(describeSpace(150_000_000)).toEqual({ megabytes: 150, minutes: 66 });
     expect(describeSpace(5_000_000)).toEqual({ megabytes: 5, minutes: 0 });
 });
 
@@ -22,6 +22,7 @@ test("a new take's name is never one that is in use", () => {
 
 test("any text gives one visible file name that fits a file system", () => {
     expect(toFileName("EP3: 租屋/買房？")).toBe("EP3 租屋 買房？");
+    expect(toFileName("[EP3] 開心^^")).toBe("(EP3) 開心");
     const awkward = fc.oneof(fc.constantFrom(..."./\\: \n"), fc.string({ unit: "binary" }));
     fc.assert(
         fc.property(fc.array(awkward, { size: "medium" }), (parts) => {

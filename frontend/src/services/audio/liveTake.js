@@ -1,16 +1,13 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
-import { MAX_TAKE_MS, RESERVED_BYTES } from "../../rules/takes";
+import { bytesToFinish, MAX_TAKE_MS, SILENCE_LIMIT_MS } from "../../rules/takes";
+import { allowSleep, stayAwake } from "../keepAwake";
 import { onCovered, untilInFront } from "./foreground";
 import { openRecorder } from "./soundEngine";
 import { freeBytes } from "./takeFiles";
 
 const POLL_MS = 250;
+const INPUT_POLL_MS = 1000;
 const SPACE_POLL_MS = 5000;
 const AWAKE_TAG = "take";
-
-/** A browser may refuse the wake lock, and recording goes on without it. */
-const stayAwake = () => activateKeepAwakeAsync(AWAKE_TAG).catch(() => {});
-const allowSleep = () => deactivateKeepAwake(AWAKE_TAG).catch(() => {});
 
 /**
  * Starts a take and watches over it, since the system announces neither a call nor a full disk and
@@ -18,15 +15,24 @@ const allowSleep = () => deactivateKeepAwake(AWAKE_TAG).catch(() => {});
  *
  * @param {string} fileUri
  * @param {object} listeners
- * @param {(state: {isRunning: boolean, elapsedMs: number, wasInterrupted: boolean}) => void} listeners.onChange
+ * @param {(state: {isRunning: boolean, elapsedMs: number, decibels: ?number, isOnEarphones: boolean,
+ *     pausedBy: ?("interrupted" | "silent")}) => void} listeners.onChange
  * @param {(reason: "timeLimit" | "spaceRanOut" | "recorderFailed") => void} listeners.onMustStop
  */
 export const startLiveTake = async (fileUri, { onChange, onMustStop }) => {
     await untilInFront();
     const recorder = await openRecorder(fileUri);
-    const state = { isRunning: true, elapsedMs: 0, wasInterrupted: false };
+    const state = {
+        isRunning: true,
+        elapsedMs: 0,
+        decibels: null,
+        isOnEarphones: false,
+        pausedBy: null,
+    };
     let countedTo = performance.now();
     let spaceCheckedAt = countedTo;
+    let inputCheckedAt = -Infinity;
+    let heardAtMs = 0;
     let isClosed = false;
     let queue = Promise.resolve();
     let timer;
@@ -50,26 +56,39 @@ export const startLiveTake = async (fileUri, { onChange, onMustStop }) => {
 
     const fail = () => onMustStop("recorderFailed");
 
-    const halt = async (wasInterrupted) => {
-        Object.assign(state, { isRunning: false, wasInterrupted });
+    const halt = async (pausedBy) => {
+        Object.assign(state, { isRunning: false, decibels: null, pausedBy });
         await recorder.pause();
     };
 
-    const pause = (wasInterrupted) =>
+    const pause = (pausedBy) =>
         inTurn(async () => {
             count();
-            if (state.isRunning) await halt(wasInterrupted);
+            if (state.isRunning) await halt(pausedBy);
         }).catch(fail);
 
+    /** During a call Android records on, and gives the recorder nothing but zeros. */
+    const listen = async (decibels) => {
+        state.decibels = decibels;
+        if (decibels !== -Infinity) heardAtMs = state.elapsedMs;
+        if (state.elapsedMs - heardAtMs >= SILENCE_LIMIT_MS) {
+            await halt("silent");
+        } else if (countedTo - inputCheckedAt >= INPUT_POLL_MS) {
+            inputCheckedAt = countedTo;
+            state.isOnEarphones = await recorder.isOnEarphones();
+        }
+    };
+
     const inspect = async () => {
-        const isRunning = await recorder.isRunning();
-        if (state.isRunning && !isRunning) await halt(true);
+        const { isRunning, decibels } = await recorder.inspect();
+        if (state.isRunning && !isRunning) await halt("interrupted");
         count();
+        if (state.isRunning) await listen(decibels);
         if (state.elapsedMs >= MAX_TAKE_MS) {
             onMustStop("timeLimit");
         } else if (countedTo - spaceCheckedAt >= SPACE_POLL_MS) {
             spaceCheckedAt = countedTo;
-            if ((await freeBytes()) < RESERVED_BYTES) onMustStop("spaceRanOut");
+            if ((await freeBytes()) < bytesToFinish(state.elapsedMs)) onMustStop("spaceRanOut");
         }
     };
 
@@ -78,13 +97,13 @@ export const startLiveTake = async (fileUri, { onChange, onMustStop }) => {
         if (!isClosed) timer = setTimeout(poll, POLL_MS);
     };
 
-    const stopListening = onCovered(() => pause(true));
+    const stopListening = onCovered(() => pause("interrupted"));
     timer = setTimeout(poll, POLL_MS);
-    stayAwake();
+    stayAwake(AWAKE_TAG);
 
     return {
         cachePath: recorder.cachePath,
-        pause: () => pause(false),
+        pause: () => pause(null),
 
         /** Rejects while something else, such as a call, holds the microphone. */
         resume: () =>
@@ -92,8 +111,9 @@ export const startLiveTake = async (fileUri, { onChange, onMustStop }) => {
                 if (state.isRunning) return;
                 await recorder.resume();
                 count();
-                Object.assign(state, { isRunning: true, wasInterrupted: false });
-                stayAwake();
+                heardAtMs = state.elapsedMs;
+                Object.assign(state, { isRunning: true, pausedBy: null });
+                stayAwake(AWAKE_TAG);
             }),
 
         /** Resolves with the time recorded, also when the recorder fails: its file may be good. */
@@ -103,7 +123,7 @@ export const startLiveTake = async (fileUri, { onChange, onMustStop }) => {
                 count();
                 clearTimeout(timer);
                 stopListening();
-                allowSleep();
+                allowSleep(AWAKE_TAG);
                 await recorder.close();
             }).catch(() => {});
             return state.elapsedMs;

@@ -1,30 +1,27 @@
-import { AUDIO_ROOT } from "./takePaths";
+import { openDB } from "idb";
+import { AUDIO_ROOT, JOURNAL } from "./takePaths";
 
 /*
- * The browser's stand-in for the document folder. `chunks` holds each take as the seconds that
- * were recorded, keyed by `[fileUri, position]`; `notes` is keyed by the take's id.
+ * The browser's stand-in for the document folder. CHUNKS holds each take as the seconds that were
+ * recorded, keyed by `[fileUri, position]`. The journal is keyed by the take's id.
  */
 
-const open = () =>
-    new Promise((resolve, reject) => {
-        const request = indexedDB.open(`youliao-${AUDIO_ROOT}`, 1);
-        request.onupgradeneeded = () => {
-            request.result.createObjectStore("chunks");
-            request.result.createObjectStore("notes", { keyPath: "id" });
-        };
-        request.onsuccess = () => resolve(request.result);
-        request.onerror = () => reject(request.error);
-    });
+export const CHUNKS = "chunks";
 
-/** Runs one request on a store, and resolves with its result once it has been committed. */
-export const inStore = async (name, ask) => {
-    const database = await open();
-    return new Promise((resolve, reject) => {
-        const transaction = database.transaction(name, "readwrite");
-        const request = ask(transaction.objectStore(name));
-        transaction.oncomplete = () => resolve(request.result);
-        transaction.onabort = () => reject(transaction.error);
-    }).finally(() => database.close());
+let opening = null;
+
+const forget = () => void (opening = null);
+
+export const openTakes = () => {
+    opening ??= openDB(`youliao-${AUDIO_ROOT}`, 1, {
+        upgrade: (database) => {
+            database.createObjectStore(CHUNKS);
+            database.createObjectStore(JOURNAL, { keyPath: "id" });
+        },
+        terminated: forget,
+    });
+    opening.catch(forget);
+    return opening;
 };
 
 /** The keys of every chunk whose `fileUri` starts with `path`. */

@@ -47,10 +47,12 @@ test("acceptance 7: 10 s with a pause give one take of that length, which plays 
     await openStudio();
     await recordFor(6000);
     expect(device.recorder.options).toMatchObject({
-        extension: ".m4a",
+        extension: ".aac",
         sampleRate: 44_100,
         numberOfChannels: 1,
-        ...(Platform.OS === "ios" ? { outputFormat: "aac " } : { audioEncoder: 3 }),
+        ...(Platform.OS === "ios"
+            ? { outputFormat: "aac " }
+            : { outputFormat: 6, audioEncoder: 3 }),
     });
     expect(device.awakeTags.size).toBe(1);
     await tap(studio.pause);
@@ -62,13 +64,14 @@ test("acceptance 7: 10 s with a pause give one take of that length, which plays 
 
     expect(takeList().getByText("00:10")).toBeOnTheScreen();
     expect(storedLengths()).toEqual([10_000]);
+    expect(audioFiles()).toEqual([expect.stringMatching(/\.m4a$/)]);
     expectFilesToMatchRecords();
     expect(disk.record("episode/e1").stage).toBe("recorded");
     expect(device.awakeTags.size).toBe(0);
 
     await tap(studio.play(FIRST));
     expect(device.sounds).toMatchObject([{ uri: audioFiles()[0], throughEarpiece: false }]);
-    await settle(10_000);
+    await settle(10_100);
     expect(device.sounds).toEqual([]);
     expect(button(studio.play(FIRST))).toBeOnTheScreen();
 });
@@ -174,6 +177,17 @@ describe("low storage", () => {
         await tap(studio.record);
         expectNotice("noSpace");
         expect(device.recorder).toBeNull();
+    });
+
+    test("a long take stops while there is still room for its .m4a beside it", async () => {
+        await openStudio();
+        await tap(studio.record);
+        device.freeBytes = 100_000_000;
+        await skipAhead(HOUR);
+        expect(device.recorder.isRunning).toBe(true);
+        await skipAhead(HOUR / 3);
+        expectNotice("spaceRanOut");
+        expect(device.freeBytes).toBeGreaterThan(storedLengths()[0] * 16);
     });
 });
 

@@ -38,8 +38,11 @@ export const refuse = (...operations) => {
     };
 };
 
-const storedTakes = () => disk.record("recordings/e1") ?? [];
-export const storedLengths = () => storedTakes().map((take) => take.durationMs);
+export const storedTakes = () => disk.record("recordings/e1") ?? [];
+
+/** A take is a whole number of 23 ms frames, so lengths are compared to a tenth of a second. */
+export const toTenths = (milliseconds) => Math.round(milliseconds / 100) * 100;
+export const storedLengths = () => storedTakes().map((take) => toTenths(take.durationMs));
 export const expectClock = (clock) => expect(screen.getByRole("timer")).toHaveTextContent(clock);
 export const takeList = () => within(screen.getByLabelText(studio.takes));
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "expo-router/testing-library";
+import { playableMs } from "../mocks/audio/audioBytes";
 import { audioFiles, device } from "../mocks/audio/device";
 import { disk } from "../mocks/disk";
 import { button, relaunch, settle, tap, tapInDialog, type, zh } from "../support/app";
@@ -13,6 +14,7 @@ import {
     STUDIO,
     studio,
     takeList,
+    toTenths,
 } from "./support";
 
 const SECOND = studio.takeName(2);
@@ -113,7 +115,9 @@ test("a take is copied to the picked folder, and never over an earlier copy", as
     await tap(studio.copyOut(FIRST));
     expectNotice("copied");
     expect(copies()[0]).toMatch(/\/錄音 1 我在最低點全賣了\.m4a$/);
-    expect(copies().map((path) => device.files.get(path).audioMs)).toEqual([2000, 2000]);
+    expect(copies().map((path) => toTenths(playableMs(device.files.get(path).bytes)))).toEqual([
+        2000, 2000,
+    ]);
 
     refuse("copy", "create");
     await tap(studio.copyOut(FIRST));

@@ -1,15 +1,26 @@
 const fresh = () => ({
-    /** Path to `{text}` or `{audioMs, finished}`. An unfinished .m4a has no index and cannot play. */
+    /** Path to `{text}` or `{bytes}`. */
     files: new Map(),
     folders: new Set(["file:///documents", "file:///cache", "file:///picked", "content://picked"]),
     freeBytes: 8e9,
     /** Called with `(operation, path)` before each change to the disk. It may throw. */
     beforeWrite: () => {},
+    /** The most bytes that one call has read into JavaScript. */
+    largestRead: 0,
+    openHandles: 0,
     cancelsPicker: false,
     microphoneGranted: true,
     microphoneBusy: false,
+    /** The input's loudest sample, out of 32,767. It is 0 when there is no signal at all. */
+    amplitude: 3000,
+    /** The types of the microphones that are there, the one that iOS uses last. */
+    inputs: ["MicrophoneBuiltIn"],
+    /** Whether the recorder writes an MP4 whatever it is asked for. */
+    recordsMp4: false,
+    /** Added to the length that the player finds in an MP4. */
+    measuringErrorMs: 0,
     audioMode: {},
-    /** The prepared recording, with `interrupt()` and `fail()` for tests to call. */
+    /** The prepared recording, with `interrupt()`, `fail()` and `kill()` for tests to call. */
     recorder: null,
     sounds: [],
     awakeTags: new Set(),
@@ -22,4 +33,4 @@ export const resetDevice = () => Object.assign(device, fresh());
 
 /** The paths of all audio under a folder. */
 export const audioFiles = (folder = "") =>
-    [...device.files.keys()].filter((path) => path.startsWith(folder) && path.endsWith(".m4a"));
+    [...device.files.keys()].filter((path) => path.startsWith(folder) && /\.(m4a|aac)$/.test(path));

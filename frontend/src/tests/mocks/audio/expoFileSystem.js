@@ -11,9 +11,46 @@ const put = (operation, path, content) => {
     device.files.set(path, content);
 };
 
+/** iOS 17 meets a character that no address may hold, and encodes the whole address again. */
+const asIosReads = (path) => (/[[\]^]/.test(path) ? encodeURI(path) : path);
+
+const read = (bytes) => {
+    device.largestRead = Math.max(device.largestRead, bytes.length);
+    return new Uint8Array(bytes);
+};
+
+/** Follows FileSystemFileHandle.swift and .kt: reads and writes move one offset. */
+class FileHandle {
+    offset = 0;
+
+    constructor(path, content) {
+        Object.assign(this, { path, content, room: content.bytes });
+        device.openHandles += 1;
+    }
+
+    readBytes(length) {
+        const bytes = read(this.content.bytes.subarray(this.offset, this.offset + length));
+        this.offset += bytes.length;
+        return bytes;
+    }
+
+    writeBytes(bytes) {
+        device.beforeWrite("append", this.path);
+        const size = Math.max(this.content.bytes.length, this.offset + bytes.length);
+        if (size > this.room.length) this.room = Buffer.concat([this.room], size * 2);
+        this.room.set(bytes, this.offset);
+        this.offset += bytes.length;
+        this.content.bytes = this.room.subarray(0, size);
+    }
+
+    close() {
+        device.openHandles -= 1;
+    }
+}
+
 class Entry {
     constructor(...parts) {
-        this.path = join(parts);
+        this.path = Platform.OS === "ios" ? asIosReads(join(parts)) : join(parts);
     }
 
     get name() {
@@ -52,14 +89,29 @@ export class File extends Entry {
         return this.content.text;
     }
 
+    get size() {
+        return this.content.bytes.length;
+    }
+
     async bytes() {
-        return this.content;
+        return read(this.content.bytes);
+    }
+
+    create({ overwrite } = {}) {
+        if (this.exists && !overwrite) throw new Error("Unable to create: it already exists");
+        put("create", this.path, { bytes: Buffer.alloc(0) });
+    }
+
+    open() {
+        if (this.path.startsWith("content:")) throw new Error("Cannot be used with content URIs");
+        return new FileHandle(this.path, this.content);
     }
 
     /** Not atomic: the file is emptied first. */
     write(content) {
         put("create", this.path, { text: "" });
-        put("write", this.path, typeof content === "string" ? { text: content } : content);
+        const isText = typeof content === "string";
+        put("write", this.path, isText ? { text: content } : { bytes: Buffer.from(content) });
     }
 
     copy(target, operation = "copy") {

@@ -1,19 +1,15 @@
+import { askForText, askToDelete } from "../context/useDialogStore";
+import { getEpisode } from "../context/useLibraryStore";
+import { usePlaybackStore } from "../context/usePlaybackStore";
+import { showNotice } from "../context/useRecorderStore";
+import { getStrings } from "../context/useSettingsStore";
 import { MAX_TAKE_NAME, toFileName } from "../rules/takes";
-import { copyAudioOut } from "../services/audio/takeFiles";
+import { copyAudioOut } from "../services/audio/copyAudioOut";
+import { stopPlaying } from "./playback";
 import { renameRecording } from "./recordings";
 import { deleteTake } from "./takeRecovery";
-import { askForText, askToDelete } from "./useDialogStore";
-import { getEpisode } from "./useLibraryStore";
-import { playTake, stopPlaying, usePlaybackStore } from "./usePlaybackStore";
-import { showNotice } from "./useRecorderStore";
-import { getStrings } from "./useSettingsStore";
 
 /* What the host can do with a listed take. Each says so on screen when it fails. */
-
-const isPlaying = (take) => usePlaybackStore.getState().playingId === take.id;
-
-export const togglePlaying = (take) =>
-    isPlaying(take) ? stopPlaying() : playTake(take).catch(() => showNotice("unplayable"));
 
 export const askToRenameTake = async (take) => {
     const { label, ...dialog } = getStrings().studio.renaming;
@@ -31,6 +27,6 @@ export const copyTakeOut = (take) =>
 export const askToDeleteTake = async (take) => {
     const { title, message } = getStrings().studio.deleting;
     if (!(await askToDelete(title(take.name), message))) return;
-    if (isPlaying(take)) await stopPlaying();
+    if (usePlaybackStore.getState().take?.id === take.id) await stopPlaying();
     await deleteTake(take).catch(() => showNotice("notDeleted"));
 };

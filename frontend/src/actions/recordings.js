@@ -1,4 +1,4 @@
-import { commitRecord, getRecord, loadRecords } from "./useRecordsStore";
+import { commitRecord, getRecord, loadRecords } from "../context/useRecordsStore";
 
 // A recording is `{id, episodeId, name, fileUri, durationMs, createdAt}`. Each change resolves to
 // whether it has reached storage. One that storage refused still shows, and is retried.
