@@ -1,9 +1,8 @@
 export const removeAt = (items, at) => items.filter((_, index) => index !== at);
 
-export const moveItem = (items, from, to) => {
-    const rest = removeAt(items, from);
-    return [...rest.slice(0, to), items[from], ...rest.slice(to)];
-};
+export const insertAt = (items, at, item) => [...items.slice(0, at), item, ...items.slice(at)];
+
+export const moveItem = (items, from, to) => insertAt(removeAt(items, from), to, items[from]);
 
 export const replaceAt = (items, at, value) =>
     items.map((item, index) => (index === at ? value : item));

@@ -1,12 +1,8 @@
 import { View } from "react-native";
-import Sortable from "react-native-sortables";
 import { useStrings } from "../../hooks/useStrings";
 import AppText from "./AppText";
-import Icon from "./Icon";
+import DragList, { DragHandle } from "./DragList";
 import IconButton from "./IconButton";
-import { usePage } from "./ScrollingPage";
-
-const keyOfItem = ({ id }) => id;
 
 /**
  * Cards that can be dragged by their handle, or moved with buttons by those who can't drag.
@@ -16,21 +12,13 @@ const keyOfItem = ({ id }) => id;
  */
 const ReorderList = ({ items, nameOf, renderBody, onMove, onRemove }) => {
     const { list } = useStrings();
-    const { scrollRef } = usePage();
 
-    const renderItem = ({ item, index }) => {
+    const renderCard = (item, index) => {
         const name = nameOf(index + 1);
         return (
-            <View className="rounded-card bg-card pb-4">
+            <View key={item.id} className="rounded-card bg-card pb-4">
                 <View className="flex-row items-center px-1 pt-1">
-                    <Sortable.Handle>
-                        <View
-                            testID={`drag-${index}`}
-                            className="h-11 w-11 items-center justify-center"
-                        >
-                            <Icon name="reorder-three" tone="muted" size={24} />
-                        </View>
-                    </Sortable.Handle>
+                    <DragHandle index={index} />
                     <AppText variant="label" tone="muted" className="flex-1">
                         {name}
                     </AppText>
@@ -58,26 +46,7 @@ const ReorderList = ({ items, nameOf, renderBody, onMove, onRemove }) => {
         );
     };
 
-    return (
-        <Sortable.Grid
-            data={items}
-            keyExtractor={keyOfItem}
-            renderItem={renderItem}
-            onDragEnd={({ fromIndex, toIndex }) =>
-                fromIndex !== toIndex && onMove(fromIndex, toIndex)
-            }
-            customHandle
-            dragActivationDelay={0}
-            // Otherwise a finger that is already moving is let go before its card is picked up.
-            dragActivationFailOffset={Infinity}
-            activeItemScale={1.02}
-            overDrag="vertical"
-            rowGap={8}
-            scrollableRef={scrollRef}
-            itemEntering={null}
-            itemExiting={null}
-        />
-    );
+    return <DragList cards={items.map(renderCard)} onMove={onMove} />;
 };
 
 export default ReorderList;

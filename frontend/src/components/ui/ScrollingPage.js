@@ -1,6 +1,5 @@
 import { createContext, useContext, useMemo, useRef } from "react";
-import { View } from "react-native";
-import Animated, { useAnimatedRef } from "react-native-reanimated";
+import { ScrollView, View } from "react-native";
 
 const PageContext = createContext(null);
 const HEADROOM = 96;
@@ -8,16 +7,18 @@ const HEADROOM = 96;
 /**
  * The page that a component is in. `reveal(view, fraction)` scrolls to a point that far down the
  * view, and `toTop()` to the start. `revealFirst(occasion, view, fraction)` heeds only the first
- * view that asks on one occasion.
+ * view that asks on one occasion. `offset()` and `scrollBy(distance)` are for dragging.
  */
 export const usePage = () => useContext(PageContext);
 
 /** A padded column that scrolls, and keeps the caret clear of the iOS keyboard. */
 const ScrollingPage = ({ children }) => {
-    const scrollRef = useAnimatedRef();
+    const scrollRef = useRef(null);
+    const offset = useRef(0);
     const contentRef = useRef(null);
     const page = useMemo(() => {
-        const scrollTo = (y) => scrollRef.current?.scrollTo({ y: Math.max(0, y) });
+        const scrollTo = (y, animated = true) =>
+            scrollRef.current?.scrollTo({ y: Math.max(0, y), animated });
         const reveal = (view, fraction = 0) =>
             view?.measureLayout(contentRef.current, (_x, y, _width, height) =>
                 scrollTo(y + height * fraction - HEADROOM),
@@ -27,13 +28,21 @@ const ScrollingPage = ({ children }) => {
             if (occasion !== lastOccasion) reveal(...place);
             lastOccasion = occasion;
         };
-        return { scrollRef, toTop: () => scrollTo(0), reveal, revealFirst };
-    }, [scrollRef]);
+        return {
+            toTop: () => scrollTo(0),
+            reveal,
+            revealFirst,
+            offset: () => offset.current,
+            scrollBy: (distance) => scrollTo(offset.current + distance, false),
+        };
+    }, []);
 
     return (
-        <Animated.ScrollView
+        <ScrollView
             ref={scrollRef}
             tabIndex={0}
+            scrollEventThrottle={16}
+            onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
             automaticallyAdjustKeyboardInsets
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
@@ -42,7 +51,7 @@ const ScrollingPage = ({ children }) => {
             <View ref={contentRef} collapsable={false} className="grow gap-4 px-4 pb-8 pt-2">
                 <PageContext value={page}>{children}</PageContext>
             </View>
-        </Animated.ScrollView>
+        </ScrollView>
     );
 };
 
