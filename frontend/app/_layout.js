@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Breakdown from "../src/components/Breakdown";
 import DialogHost from "../src/components/ui/DialogHost";
+import { LastTapShield } from "../src/components/ui/TapShield";
 import { COLORS } from "../src/constants/theme";
 import { launch } from "../src/actions/launch";
 import { useLaunch } from "../src/hooks/useLaunch";
@@ -19,6 +20,7 @@ const RootLayout = () => {
             {status === "failed" && (
                 <Breakdown {...launchFailed} action={{ label: common.retry, onPress: launch }} />
             )}
+            <LastTapShield />
             <DialogHost />
         </GestureHandlerRootView>
     );

@@ -1,7 +1,8 @@
-import { ActivityIndicator, Pressable } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { COLORS } from "../../constants/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
+import Touchable from "./Touchable";
 
 const VARIANTS = {
     primary: { box: "min-h-12 bg-accent px-4", text: "strong", tone: "ink" },
@@ -25,11 +26,10 @@ const Button = ({
     const { box, text } = VARIANTS[variant];
     const isOff = disabled || isBusy;
     return (
-        <Pressable
-            role="button"
+        <Touchable
             aria-label={label}
             disabled={isOff}
-            onPress={() => onPress()}
+            onPress={onPress}
             className={`flex-row items-center justify-center gap-2 rounded-control py-2 ${box} ${
                 isOff ? "opacity-50" : "opacity-100"
             } active:opacity-70 ${className}`}
@@ -40,7 +40,7 @@ const Button = ({
             <AppText variant={text} tone={tone} className="shrink text-center">
                 {label}
             </AppText>
-        </Pressable>
+        </Touchable>
     );
 };
 

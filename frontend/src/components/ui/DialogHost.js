@@ -1,11 +1,12 @@
 import { countTyped } from "@youliao/contract";
 import { useState } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { answerDialog, useDialogStore } from "../../context/useDialogStore";
 import { useStrings } from "../../hooks/useStrings";
 import AppText from "./AppText";
 import Button from "./Button";
 import IconTile from "./IconTile";
+import Overlay from "./Overlay";
 import TextField from "./TextField";
 
 const dismiss = () => answerDialog(null);
@@ -71,22 +72,14 @@ const DialogHost = () => {
     const { dialog, serial } = useDialogStore();
     if (!dialog) return null;
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={dialog.title}
-            onRequestClose={dismiss}
-        >
-            <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page/80">
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerClassName="grow items-center justify-center px-4 py-12"
-                >
-                    <DialogPanel key={serial} dialog={dialog} />
-                </ScrollView>
-            </KeyboardAvoidingView>
-        </Modal>
+        <Overlay label={dialog.title} onClose={dismiss} serial={serial}>
+            <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="grow items-center justify-center px-4 py-12"
+            >
+                <DialogPanel key={serial} dialog={dialog} />
+            </ScrollView>
+        </Overlay>
     );
 };
 

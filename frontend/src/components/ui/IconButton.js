@@ -1,18 +1,17 @@
-import { Pressable } from "react-native";
 import Icon from "./Icon";
+import Touchable from "./Touchable";
 
 /** A 44 pt button with no visible text. `label` is what a screen reader says. */
 const IconButton = ({ icon, label, onPress, tone = "soft", disabled = false, ...props }) => (
-    <Pressable
-        role="button"
+    <Touchable
         aria-label={label}
         disabled={disabled}
-        onPress={() => onPress()}
+        onPress={onPress}
         className="h-11 w-11 items-center justify-center rounded-full active:bg-divider"
         {...props}
     >
         <Icon name={icon} tone={disabled ? "edge" : tone} size={22} />
-    </Pressable>
+    </Touchable>
 );
 
 export default IconButton;

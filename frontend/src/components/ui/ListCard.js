@@ -1,14 +1,14 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import IconTile from "./IconTile";
+import Touchable from "./Touchable";
 
 /** A row that leads somewhere: an icon tile, a title of up to two lines, and a line under it. */
 const ListCard = ({ icon, tone, title, label, onPress, children, ...props }) => (
-    <Pressable
-        role="button"
+    <Touchable
         aria-label={label}
-        onPress={() => onPress()}
+        onPress={onPress}
         className="flex-row items-center gap-3 rounded-card bg-panel p-3 active:bg-divider"
         {...props}
     >
@@ -20,7 +20,7 @@ const ListCard = ({ icon, tone, title, label, onPress, children, ...props }) => 
             <View className="flex-row flex-wrap items-center gap-x-2">{children}</View>
         </View>
         <Icon name="chevron-forward" tone="muted" size={16} />
-    </Pressable>
+    </Touchable>
 );
 
 export default ListCard;

@@ -14,10 +14,18 @@ const ICONS = {
 
 /**
  * A message in the page, with at most one `action` ({label, onPress}) or with other `children`.
- * One whose tone is danger is read out when it appears.
+ * One whose tone is danger, or that `isAnnounced`, is read out when it appears.
  */
-const Notice = ({ tone = "info", icon = ICONS[tone], title, message, action, children }) => {
-    const isAlert = tone === "danger";
+const Notice = ({
+    tone = "info",
+    icon = ICONS[tone],
+    title,
+    message,
+    action,
+    isAnnounced,
+    children,
+}) => {
+    const isAlert = isAnnounced || tone === "danger";
     useAnnouncement(isAlert ? (title ?? message) : null);
     return (
         <View

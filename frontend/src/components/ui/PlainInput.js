@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { TextInput } from "react-native";
+import { TextInput, useWindowDimensions } from "react-native";
 import { COLORS, TYPE_SCALE } from "../../constants/theme";
 import { flushSaves } from "../../context/useSaveStore";
 
@@ -8,11 +8,14 @@ const { size, leading } = TYPE_SCALE.body;
 /**
  * An unadorned input that owns its text while the host types, because handing text back to an
  * iOS field breaks Zhuyin composition. When `value` becomes something that was not typed here,
- * the field starts again from it, unfocused. A multiline field grows unless it `scrolls`.
+ * the field starts again from it, unfocused. It also starts again, from what was typed, when the
+ * system's text size changes, at which iOS would silently put back the text that it began with.
+ * A multiline field grows unless it `scrolls`. `onReplace(before, after)` hears each change.
  */
 const PlainInput = ({
     value,
     onChangeText,
+    onReplace,
     onBlur,
     className = "",
     multiline,
@@ -21,12 +24,14 @@ const PlainInput = ({
 }) => {
     const typed = useRef(value);
     const seed = useRef({ text: value, revision: 0 });
-    const [seen, setSeen] = useState(value);
-    if (value !== seen) {
-        setSeen(value);
-        if (value !== typed.current) {
-            typed.current = value;
-            seed.current = { text: value, revision: seed.current.revision + 1 };
+    const { fontScale } = useWindowDimensions();
+    const [seen, setSeen] = useState({ value, fontScale });
+    if (value !== seen.value || fontScale !== seen.fontScale) {
+        setSeen({ value, fontScale });
+        const isReplaced = value !== seen.value && value !== typed.current;
+        if (isReplaced) typed.current = value;
+        if (isReplaced || fontScale !== seen.fontScale) {
+            seed.current = { text: typed.current, revision: seed.current.revision + 1 };
         }
     }
 
@@ -43,7 +48,9 @@ const PlainInput = ({
             key={revision}
             defaultValue={seed.current.text}
             onChangeText={(text) => {
+                const before = typed.current;
                 typed.current = text;
+                onReplace?.(before, text);
                 onChangeText(text);
             }}
             onBlur={() => {

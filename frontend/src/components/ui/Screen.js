@@ -1,15 +1,35 @@
 import { useFocusEffect } from "expo-router";
-import { KeyboardAvoidingView, Platform, View } from "react-native";
+import { useState } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { flushSaves } from "../../context/useSaveStore";
+import { dropUndoOffers } from "../../context/useUndoStore";
 import { goBack } from "../../hooks/navigation";
 import { useStrings } from "../../hooks/useStrings";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
+import KeyboardRoom from "./KeyboardRoom";
 import ScrollingPage from "./ScrollingPage";
 import StatusStrips from "./StatusStrips";
+import TapShield from "./TapShield";
+import UndoBar from "./UndoBar";
 
-const saveOnLeaving = () => () => void flushSaves();
+const onLeaving = () => () => {
+    flushSaves();
+    dropUndoOffers();
+};
+
+/** When one kind of footer gives way to another, as Cancel does when a job ends, it is shielded. */
+const Footer = ({ children }) => {
+    const [shown, setShown] = useState({ kind: children.type, changes: 0 });
+    if (shown.kind !== children.type) setShown({ kind: children.type, changes: shown.changes + 1 });
+    return (
+        <View className="gap-2 border-t border-divider px-4 py-3">
+            {children}
+            {shown.changes > 0 && <TapShield key={shown.changes} />}
+        </View>
+    );
+};
 
 /**
  * The frame of every screen: safe areas, a header with `actions` on its right, the content, and a
@@ -19,14 +39,10 @@ const saveOnLeaving = () => () => void flushSaves();
 const Screen = ({ title, actions, footer, scrolls = true, isRoot, onBack = goBack, children }) => {
     const { common } = useStrings();
     const insets = useSafeAreaInsets();
-    useFocusEffect(saveOnLeaving);
+    useFocusEffect(onLeaving);
 
     return (
-        <KeyboardAvoidingView
-            behavior="padding"
-            enabled={Platform.OS === "android"}
-            className="flex-1 bg-page"
-        >
+        <KeyboardRoom className="flex-1 bg-page">
             <View
                 role="main"
                 className="w-full max-w-2xl flex-1 self-center"
@@ -55,11 +71,10 @@ const Screen = ({ title, actions, footer, scrolls = true, isRoot, onBack = goBac
                 <View className="flex-1">
                     {scrolls ? <ScrollingPage>{children}</ScrollingPage> : children}
                 </View>
-                {footer ? (
-                    <View className="gap-2 border-t border-divider px-4 py-3">{footer}</View>
-                ) : null}
+                <UndoBar />
+                {footer ? <Footer>{footer}</Footer> : null}
             </View>
-        </KeyboardAvoidingView>
+        </KeyboardRoom>
     );
 };
 

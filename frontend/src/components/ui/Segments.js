@@ -1,5 +1,6 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import AppText from "./AppText";
+import Touchable from "./Touchable";
 
 /**
  * One choice among a few. `label` names the group for a screen reader.
@@ -15,7 +16,7 @@ const Segments = ({ label, options, value, onChange, disabled = false }) => (
         {options.map((option) => {
             const isChosen = option.value === value;
             return (
-                <Pressable
+                <Touchable
                     key={option.value}
                     role="radio"
                     aria-label={option.spokenLabel ?? option.label}
@@ -33,7 +34,7 @@ const Segments = ({ label, options, value, onChange, disabled = false }) => (
                     >
                         {option.label}
                     </AppText>
-                </Pressable>
+                </Touchable>
             );
         })}
     </View>

@@ -2,9 +2,12 @@ import { countTyped } from "@youliao/contract";
 import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { useDialogStore } from "../../context/useDialogStore";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { usePastedOver } from "../../hooks/usePastedOver";
 import { useStrings } from "../../hooks/useStrings";
 import { formatCount } from "../../rules/formatting";
 import AppText from "./AppText";
+import Button from "./Button";
 import Heading from "./Heading";
 import PlainInput from "./PlainInput";
 import { usePage } from "./ScrollingPage";
@@ -35,14 +38,28 @@ const useRevealOnRefusal = (problem) => {
 /**
  * A labelled field. Text over `max` is never cut: the field shows its count and says so.
  * With `isLabelHidden`, only a screen reader gets the label. `look` is one of LOOKS.
+ * `overflow`, as `{label, onMove({moved, kept})}`, offers text over `max` another home.
  */
-const TextField = ({ label, hint, value, max, error, isLabelHidden, look = "box", ...props }) => {
+const TextField = ({
+    label,
+    hint,
+    value,
+    max,
+    error,
+    isLabelHidden,
+    look = "box",
+    overflow,
+    ...props
+}) => {
     const strings = useStrings();
     const [isFocused, setIsFocused] = useState(false);
     const count = max ? countTyped(value) : 0;
     const problem = count > max ? strings.common.overLimit(formatCount(count - max)) : error;
     const restingBorder = isFocused ? "border-ink" : "border-edge";
     const frame = useRevealOnRefusal(problem);
+    const pasted = usePastedOver(value, max);
+    // The excess changes with every key, and would be read out each time.
+    useAnnouncement(isFocused && count > max ? strings.field.tooLong : error);
 
     return (
         <View ref={frame} collapsable={false} className="gap-2">
@@ -50,7 +67,9 @@ const TextField = ({ label, hint, value, max, error, isLabelHidden, look = "box"
             <PlainInput
                 aria-label={label}
                 aria-invalid={Boolean(problem)}
+                accessibilityHint={problem || undefined}
                 value={value}
+                onReplace={overflow && pasted.notice}
                 scrolls={look === "window"}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
@@ -69,6 +88,15 @@ const TextField = ({ label, hint, value, max, error, isLabelHidden, look = "box"
                     )}
                 </View>
             ) : null}
+            {overflow && count > max && (
+                <Button
+                    variant="compact"
+                    icon="arrow-redo"
+                    label={overflow.label}
+                    onPress={() => overflow.onMove(pasted.split())}
+                    className="self-start"
+                />
+            )}
         </View>
     );
 };
