@@ -1,12 +1,13 @@
 import { countTyped } from "@youliao/contract";
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import { Modal, ScrollView, View } from "react-native";
 import { answerDialog, useDialogStore } from "../../context/useDialogStore";
 import { useStrings } from "../../hooks/useStrings";
 import AppText from "./AppText";
 import Button from "./Button";
 import IconTile from "./IconTile";
-import Overlay from "./Overlay";
+import KeyboardRoom from "./KeyboardRoom";
+import TapShield from "./TapShield";
 import TextField from "./TextField";
 
 const dismiss = () => answerDialog(null);
@@ -72,14 +73,23 @@ const DialogHost = () => {
     const { dialog, serial } = useDialogStore();
     if (!dialog) return null;
     return (
-        <Overlay label={dialog.title} onClose={dismiss} serial={serial}>
-            <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="grow items-center justify-center px-4 py-12"
-            >
-                <DialogPanel key={serial} dialog={dialog} />
-            </ScrollView>
-        </Overlay>
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={dialog.title}
+            onRequestClose={dismiss}
+        >
+            <KeyboardRoom isOverlay className="flex-1 bg-page/80">
+                <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerClassName="grow items-center justify-center px-4 py-12"
+                >
+                    <DialogPanel key={serial} dialog={dialog} />
+                </ScrollView>
+                <TapShield key={serial} />
+            </KeyboardRoom>
+        </Modal>
     );
 };
 

@@ -1,7 +1,6 @@
-import { useState } from "react";
 import { useStrings } from "../../hooks/useStrings";
 import IconButton from "./IconButton";
-import Sheet from "./Sheet";
+import { useSheet } from "./Sheet";
 import SheetRow from "./SheetRow";
 
 /**
@@ -13,38 +12,16 @@ import SheetRow from "./SheetRow";
  */
 const JumpList = ({ getPlaces, onJump, ...button }) => {
     const { list } = useStrings();
-    const [places, setPlaces] = useState(null);
-    const close = () => setPlaces(null);
+    const showSheet = useSheet();
 
     const renderPlace = (place) => {
         const { id, title, number, icon, detail, isCurrent } = place;
-        return (
-            <SheetRow
-                key={id}
-                {...{ title, number, icon, detail, isCurrent }}
-                onPress={() => {
-                    close();
-                    onJump(place);
-                }}
-            />
-        );
+        const row = { title, number, icon, detail, isCurrent };
+        return <SheetRow key={id} {...row} onPress={() => onJump(place)} />;
     };
+    const open = () => showSheet({ title: list.jump, content: getPlaces().map(renderPlace) });
 
-    return (
-        <>
-            <IconButton
-                icon="list"
-                label={list.jump}
-                onPress={() => setPlaces(getPlaces())}
-                {...button}
-            />
-            {places && (
-                <Sheet title={list.jump} onClose={close}>
-                    {places.map(renderPlace)}
-                </Sheet>
-            )}
-        </>
-    );
+    return <IconButton icon="list" label={list.jump} onPress={open} {...button} />;
 };
 
 export default JumpList;

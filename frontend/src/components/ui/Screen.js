@@ -1,5 +1,5 @@
 import { useFocusEffect } from "expo-router";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { flushSaves } from "../../context/useSaveStore";
@@ -10,6 +10,7 @@ import AppText from "./AppText";
 import IconButton from "./IconButton";
 import KeyboardRoom from "./KeyboardRoom";
 import ScrollingPage from "./ScrollingPage";
+import Sheet, { SheetContext } from "./Sheet";
 import StatusStrips from "./StatusStrips";
 import TapShield from "./TapShield";
 import UndoBar from "./UndoBar";
@@ -39,42 +40,51 @@ const Footer = ({ children }) => {
 const Screen = ({ title, actions, footer, scrolls = true, isRoot, onBack = goBack, children }) => {
     const { common } = useStrings();
     const insets = useSafeAreaInsets();
+    const [sheet, showSheet] = useState(null);
+    const closeSheet = useCallback(() => showSheet(null), []);
     useFocusEffect(onLeaving);
 
     return (
-        <KeyboardRoom className="flex-1 bg-page">
-            <View
-                role="main"
-                className="w-full max-w-2xl flex-1 self-center"
-                style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
-            >
-                <View className={`min-h-14 flex-row items-center pr-2 ${isRoot ? "pl-4" : "pl-1"}`}>
-                    {!isRoot && (
-                        <IconButton
-                            icon="chevron-back"
-                            tone="ink"
-                            label={common.back}
-                            onPress={onBack}
-                        />
-                    )}
-                    <AppText
-                        variant={isRoot ? "title" : "strong"}
-                        role="heading"
-                        numberOfLines={1}
-                        className="flex-1"
+        <SheetContext value={showSheet}>
+            <KeyboardRoom className="flex-1 bg-page">
+                <View
+                    role="main"
+                    aria-hidden={Boolean(sheet)}
+                    inert={Boolean(sheet)}
+                    className="w-full max-w-2xl flex-1 self-center"
+                    style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+                >
+                    <View
+                        className={`min-h-14 flex-row items-center pr-2 ${isRoot ? "pl-4" : "pl-1"}`}
                     >
-                        {title}
-                    </AppText>
-                    {actions}
+                        {!isRoot && (
+                            <IconButton
+                                icon="chevron-back"
+                                tone="ink"
+                                label={common.back}
+                                onPress={onBack}
+                            />
+                        )}
+                        <AppText
+                            variant={isRoot ? "title" : "strong"}
+                            role="heading"
+                            numberOfLines={1}
+                            className="flex-1"
+                        >
+                            {title}
+                        </AppText>
+                        {actions}
+                    </View>
+                    <StatusStrips />
+                    <View className="flex-1">
+                        {scrolls ? <ScrollingPage>{children}</ScrollingPage> : children}
+                    </View>
+                    <UndoBar />
+                    {footer ? <Footer>{footer}</Footer> : null}
                 </View>
-                <StatusStrips />
-                <View className="flex-1">
-                    {scrolls ? <ScrollingPage>{children}</ScrollingPage> : children}
-                </View>
-                <UndoBar />
-                {footer ? <Footer>{footer}</Footer> : null}
-            </View>
-        </KeyboardRoom>
+                {sheet && <Sheet {...sheet} onClose={closeSheet} />}
+            </KeyboardRoom>
+        </SheetContext>
     );
 };
 

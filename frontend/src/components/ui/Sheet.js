@@ -1,17 +1,44 @@
-import { ScrollView, View } from "react-native";
+import { createContext, useContext, useEffect, useRef } from "react";
+import { BackHandler, Keyboard, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useStrings } from "../../hooks/useStrings";
 import Heading from "./Heading";
 import IconButton from "./IconButton";
-import Overlay from "./Overlay";
 import Touchable from "./Touchable";
 
-/** A panel at the foot of the screen, open while it is mounted. Its content scrolls. */
-const Sheet = ({ title, onClose, children }) => {
+export const SheetContext = createContext(null);
+
+/** A function that shows `{title, content}` at the foot of the Screen, or with null closes it. */
+export const useSheet = () => useContext(SheetContext);
+
+/** It is part of the page and no Modal, which on Android takes the focus and so pauses a take. */
+const Sheet = ({ title, content, onClose }) => {
     const { common } = useStrings();
     const insets = useSafeAreaInsets();
+    const closeButton = useRef(null);
+    useAnnouncement(title);
+
+    useEffect(() => {
+        Keyboard.dismiss();
+        if (Platform.OS === "web") return void closeButton.current.focus();
+        const listener = BackHandler.addEventListener("hardwareBackPress", () => {
+            onClose();
+            return true;
+        });
+        return () => listener.remove();
+    }, [onClose]);
+
     return (
-        <Overlay label={title} onClose={onClose}>
+        <View
+            testID="sheet"
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            onKeyUp={({ key }) => key === "Escape" && onClose()}
+            className="absolute inset-0 bg-page/80"
+        >
             <Touchable
                 role="none"
                 aria-hidden
@@ -21,22 +48,21 @@ const Sheet = ({ title, onClose, children }) => {
                 style={{ minHeight: insets.top + 24 }}
             />
             <View
-                testID="sheet"
                 className="w-full max-w-2xl shrink self-center rounded-t-control bg-panel"
                 style={{ paddingBottom: insets.bottom }}
             >
                 <View className="flex-row items-center py-2 pl-4 pr-2">
                     <Heading title={title} className="flex-1" />
-                    <IconButton icon="close" label={common.close} onPress={onClose} />
+                    <IconButton
+                        ref={closeButton}
+                        icon="close"
+                        label={common.close}
+                        onPress={onClose}
+                    />
                 </View>
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerClassName="px-2 pb-4"
-                >
-                    {children}
-                </ScrollView>
+                <ScrollView contentContainerClassName="px-2 pb-4">{content}</ScrollView>
             </View>
-        </Overlay>
+        </View>
     );
 };
 

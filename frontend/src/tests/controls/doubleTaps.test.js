@@ -21,17 +21,23 @@ const saveNewEpisode = async () => {
 
 test("the second half of a double tap on Save does not generate on the next screen", async () => {
     await touch(await saveNewEpisode(), { pageX: 210, pageY: 770 });
-    expect(relay.calls).toEqual([]);
+    expect(relay.to("/outline")).toEqual([]);
 });
 
 test.each([
-    ["a moment later", (control) => settle(300).then(() => touch(control))],
+    [
+        "a moment later",
+        async (control) => {
+            await settle(300);
+            await touch(control);
+        },
+    ],
     ["somewhere else", (control) => touch(control, { pageX: 60, pageY: 780 })],
     ["from a screen reader", (control) => touch(control, {})],
     ["from a keyboard", (control) => touch(control, { ...SPOT, detail: 0 })],
 ])("a press %s is taken", async (_, press) => {
     await press(await saveNewEpisode());
-    expect(relay.calls).toHaveLength(1);
+    expect(relay.to("/outline")).toHaveLength(1);
 });
 
 test("a double tap can't answer the dialog that it opened", async () => {
