@@ -21,8 +21,6 @@ const project = (platform) => ({
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
     moduleNameMapper: {
         "\\.css$": "<rootDir>/src/tests/mocks/stylesheet.js",
-        // expo-router's test library swaps in a Reanimated mock that sortable lists can't run on.
-        "^react-native-reanimated/mock$": "<rootDir>/src/tests/mocks/reanimated.js",
         // Metro takes this from its source, where Babel can turn the gestures into worklets.
         "^react-native-gesture-handler/ReanimatedSwipeable$":
             "react-native-gesture-handler/src/components/ReanimatedSwipeable",
