@@ -1,35 +1,71 @@
-const CUE_WORDS =
-    "大笑|苦笑|輕笑|乾笑|微笑|冷笑|笑聲|笑|停頓|暫停|停|頓|沉默|靜默|留白|嘆氣|嘆息|嘆|深呼吸|深吸一口氣|" +
-    "哽咽|咳嗽|清喉嚨|掌聲|音樂|配樂|音效|主題曲|片頭曲?|片尾曲?|開場白?|轉場|過場|間奏|結尾|結束|" +
-    "輕聲|小聲|低聲|壓低聲音|放慢語速|放慢|加重語氣|自嘲|" +
-    "bgm|sfx|music|pause|laughs?|laughter|intro|outro";
-const CUE_MODIFIERS =
-    "背景|輕快|輕柔|柔和|溫暖|短暫|稍微|稍作|略|長|小|的|一下|片刻|響起|起|進|下|出|淡入|淡出|漸入|漸出|" +
-    "漸強|漸弱|[\\d一二兩三四五幾]+秒鐘?|[\\s，,、]";
-const CUE = `(?:${CUE_MODIFIERS}){0,6}(?:${CUE_WORDS})(?:${CUE_WORDS}|${CUE_MODIFIERS}){0,6}`;
-const DESCRIBED_CUE =
-    "(?:音效|音樂|配樂|背景音樂|bgm|sfx)[：:][^）)\\]】〕]*|語氣[^）)\\]】〕]{1,8}";
+import { dropDirections, dropStarredDirections, mendPlaceholders } from "./brackets.js";
 
-const RULES = [
-    [/[（([【]\s*(你的例子[^）)\]】]*)[）)\]】]/g, "〔$1〕"],
+const COUNT = "[\\d一二兩三四五六七八九十百千,]{2,6} ?字[^我。]{0,12}";
+const LENGTH = `(?:(?:字數|本段|全文)[^我，。]{0,8}?${COUNT}|字數[：:] ?約? ?\\d+)`;
+
+/** A mark counts as Markdown only in a pair, so 按*字鍵 and A* keep their stars. */
+const INLINE = [
+    [/(?<!\*)(\*{2,3})(?![\s*])([^*]+)\1(?!\*)|(?<!\w)__([^_]+)__(?!\w)/g, "$2$3"],
+    [/(?<![\p{L}\p{N}*])\*([\p{L}\p{N}][\p{L}\p{N} ]*)\*(?!\*)/gu, "$1"],
+    [/(?<!\*)\*([（([【][^*]+[）)\]】])\*(?!\*)/g, "$1"],
+    [/<\/?(?:br|p|b|i|em|strong|material)(?: name="[^"]*"| ?\/)?>/gi, ""],
+    [/(?<![\d~])~{2,}|`|\r/g, ""],
     [
         new RegExp(
-            `[（([【〔](?:${CUE}|${DESCRIBED_CUE})[）)\\]】〕]|(?<!\\*)\\*${CUE}\\*(?!\\*)`,
-            "gi",
+            `(?<=(?:^|[。！？!?])[」』”]{0,3} ?)[（([【](?:${LENGTH}|(?:以上)?(?:大?約|共) ?${COUNT})[）)\\]】]$`,
         ),
         "",
     ],
-    [/^\s*#{1,6}\s[^。！？!?]*$|^\s*(?:```.*|[-*_=—]{3,}\s*)$/, ""],
-    [/<\/?(?:br|p|b|i|em|strong|material)\b[^>]*>/gi, ""],
-    [/\[([^\]]+)\]\(https?:[^)]*\)/g, "$1"],
-    [/^\s*(?:#{1,6}\s+|>\s*|[-*+]\s+|[•・●]\s*|\d{1,2}[.)](?!\d)\s*|【第.段[^】]*】)/, ""],
-    [/(?<![\dA-Za-z])\*+|\*+(?![\dA-Za-z])|\*{2,}|__|~~|`/g, ""],
-    [/^\s*(?:[【[](?:主持人|旁白)[】\]][：:]?|(?:主持人|旁白|host)\s*[：:])\s*/i, ""],
-    [/(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\u200d|\ufe0f|\u20e3|\r/gu, ""],
+];
+const NOT_TEXT = [
+    [new RegExp(`^(?=.*[：:約共])${LENGTH}$`), ""],
+    [/^(?:```.*|[-*_=—]{3,})$/, ""],
+    [/^希望這(?:段|份|個版本).{0,8}符合[你您]的[需要]求.*/, ""],
+];
+export const MARKDOWN_LINK = /\[([^[\]]+)\]\((https?:[^()]*)\)/g;
+
+const SECTION = "第 ?[\\d一二三四五六七八九十]{1,2} ?段";
+const SCRIPT_LINE = [
+    [/^#{1,6}\s[^。！？!?]*$/, ""],
+    [
+        new RegExp(
+            `^\\*\\*${SECTION}(?:[：:｜ ][^*。]*)?\\*\\*$|^【${SECTION}(?:[：:｜ ][^】]*)?】`,
+        ),
+        "",
+    ],
+    [/^(?:#{1,6}\s|>(?![\d_<]| \d)|[-*+]\s(?![號字]?鍵)|[•・●]|\d{1,2}[.)](?!\d))/, ""],
+    [
+        /^(?:[【[](?:主持人|旁白)[】\]][：:]?|(?:主持人|旁白|host) ?(?:[（(].{1,10}?[）)])?[：:](?!「))/i,
+        "",
+    ],
 ];
 
-/** Takes out of one sentence what cannot be read aloud. Placeholders and real asides stay. */
-export const stripMarkup = (sentence) => {
-    const spoken = RULES.reduce((text, [pattern, by]) => text.replace(pattern, by), sentence);
+/** What a model says to whoever asked, before it starts. It always names the task. */
+const ASSENT = "(?:好的?|當然(?:可以)?|沒問題)[，,。！!]";
+const WORK = "(?:逐字稿|口播稿|講稿|腳本|節目筆記)";
+const TASK = `(?:(?:${SECTION}|[這本]一?[段集]|[改重][寫好]後?|修改後|(?:[為幫][你您]|根據.{1,8}?)撰?寫)(?:「[^」]*」)?的? ?)`;
+const PREAMBLE = new RegExp(
+    `^(?:${ASSENT}\\s?){0,2}(?:以下[是為]|下面是|這是|我[來會]?寫)我?` +
+        `(?:${TASK}{1,3}(?:${WORK}|內容|版本)?|${WORK})(?:內容)?(?:（[^）]*）)?(?:[：:]|(?<=以下.*)。)`,
+);
+const ONLY_ASSENT = new RegExp(`^${ASSENT}$`);
+
+export const mayLeadToPreamble = (sentence) => ONLY_ASSENT.test(sentence.trim());
+export const dropPreamble = (sentence) => sentence.replace(PREAMBLE, "");
+
+export const applyRules = (text, rules) =>
+    rules.reduce((result, [pattern, by]) => result.replace(pattern, by), text);
+
+/** Takes out Markdown, tags and a model's remarks on its own work. */
+export const stripMarkup = (sentence, startsLine) =>
+    applyRules(sentence, startsLine ? [...NOT_TEXT, ...INLINE] : INLINE);
+
+/** Takes out of one sentence what is certainly not speech. */
+export const keepSpeech = (sentence, startsLine) => {
+    const unlabelled = startsLine ? applyRules(sentence, SCRIPT_LINE) : sentence;
+    const text = unlabelled.replace(MARKDOWN_LINK, "$1");
+    const spoken = mendPlaceholders(
+        dropDirections(stripMarkup(dropStarredDirections(text), startsLine)),
+    );
     return spoken !== sentence && /^[\s。，]*$/.test(spoken) ? "" : spoken;
 };

@@ -1,8 +1,8 @@
-import { remembering } from "./remembering.js";
+import { memoizeByChar } from "./memoize.js";
 import { simplify } from "./simplified.js";
 
 /** A letter or digit with its case, width and script folded. Anything else folds to nothing. */
-const foldChar = remembering((char) =>
+const foldChar = memoizeByChar((char) =>
     /[\p{L}\p{N}]/u.test(char) ? simplify(char.normalize("NFKC").toLowerCase()) : "",
 );
 

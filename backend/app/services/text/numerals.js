@@ -30,6 +30,7 @@ const valueOfDigits = (text) =>
 
 /** 三萬二, 3萬2 and 32k have one value. A range gives its upper end. */
 export const readNumeral = (numeral) => {
+    if (Number(numeral) >= 0) return { value: Number(numeral), isRough: false };
     let [total, group, pending, lastPower, shorthand] = [0, 0, 0, 1, 1];
     let isRough = /[幾几多餘]/.test(numeral);
     for (const part of numeral

@@ -1,71 +1,79 @@
+import { cnToTw } from "./dictionaries.js";
+import { createHostSpelling } from "./hostSpelling.js";
 import { splitSentences } from "./sentences.js";
-import { cnToTw, countSimplified, markSimplified, simplify } from "./simplified.js";
+import { isMostlySimplified, markSimplified, simplify } from "./simplified.js";
+import { convertByWord } from "./words.js";
 
-/** Simplified by the tables, but also how Taiwan writes some places and surnames. */
-const NAME_VARIANTS = /[脚内温峯鷄]/g;
+/**
+ * Traditional has these characters too, so only their word shows that one is Simplified: 家里, 面包,
+ * 制造. Left out are the places where one begins a name or belongs to another word: 后豐, 于奶奶.
+ */
+const SHARED =
+    /(?<![了到在去])后(?![里豐])|(?<!后)里|于(?!先生|小姐|太太|老師|奶奶|爺爺|阿姨)|(?<!裡)面|干(?=嘛)|[准制]/g;
 
-/** A pair of characters that holds one of these is two words side by side, not a name. */
-const FUNCTION_WORD = /[的了是在和跟與到去從也都就有個這那我你他她一不]/;
+/** Taiwan writes 台, 布 and 了 as they are. The others, when in no phrase, are likelier to be surnames. */
+const ALWAYS_KEPT = "台布了";
+const KEPT_ALONE = "范余游郁";
 
-/** How the host spells every run of two and three characters, keyed by its Simplified form. */
-const learnSpellings = (hostText) => {
-    const spellings = new Map();
-    const traditional = hostText
-        .split(/[\s。！？!?]/)
-        .filter((clause) => !countSimplified(clause.replace(NAME_VARIANTS, "-")));
-    for (const run of traditional.join(" ").match(/\p{Script=Han}{2,}/gu) ?? []) {
-        const chars = Array.from(run);
-        for (const size of [2, 3]) {
-            for (let start = 0; start + size <= chars.length; start += 1) {
-                const word = chars.slice(start, start + size);
-                if (size === 2 && FUNCTION_WORD.test(word.join(""))) continue;
-                spellings.set(word.map(simplify).join(""), word);
-            }
-        }
-    }
-    return spellings;
+/** Spares the segmenter most correct text: no neighbour changes the 面 of 方面 or the 制 of 制度. */
+const mayChange = (sentence, at) =>
+    [at - 1, at].some((start) => {
+        const pair = Array.from(sentence.substring(start, start + 2), simplify).join("");
+        return !cnToTw(pair).includes(sentence[at]);
+    });
+
+/** Whether a shared character reads as Simplified here: 以后 and 三年后 do, 影后來了 does not. */
+const readsAsSimplified = (letters, index) => {
+    const [previous, { char, key, before, after, phrase, isListed }, next] = [-1, 0, 1].map(
+        (offset) => letters[index + offset] ?? { key: "" },
+    );
+    const isKeptByNeighbour = () =>
+        [previous.key + key, key + next.key].some((pair) => cnToTw(pair).includes(char));
+    if (cnToTw(char) !== char && isKeptByNeighbour()) return false;
+    return before + after > 0 ? isListed : char === "后" && (previous.before > 0 || phrase !== key);
 };
 
-/** [size, offset] of each run that holds a character, longest first. */
-const WINDOWS = [3, 2].flatMap((size) => Array.from({ length: size }, (_, at) => [size, at]));
+const convertSentence = (sentence, hostSpelling) => {
+    const marks = markSimplified(sentence);
+    const masked = sentence.replace(SHARED, (char, at) => (mayChange(sentence, at) ? "\0" : char));
+    if (masked === sentence && !marks.includes(true)) return sentence;
 
-const hostSpelling = (spellings, keys, index) => {
-    for (const [size, offset] of WINDOWS) {
-        const start = index - offset;
-        const word = start >= 0 && spellings.get(keys.slice(start, start + size).join(""));
-        if (word) return word[offset];
-    }
+    const [chars, shared] = [Array.from(sentence), Array.from(masked, (char) => char === "\0")];
+    const letters = convertByWord(chars);
+    const isAllSimplified = isMostlySimplified(chars);
+
+    const choose = ({ char, key, standard, before, after, phrase }, index) => {
+        if (standard === char || ALWAYS_KEPT.includes(char)) return char;
+        const isShown = shared[index] && (char === "干" || readsAsSimplified(letters, index));
+        // The host's own 然后 is a slip, but any word that ends in 里 could be their village.
+        if (isShown && before + after > 0 && char !== "里") return standard;
+
+        const hasMarkedPartner = (at) => marks[at] && letters[at].phrase === phrase;
+        const goesWithOthers = isAllSimplified
+            ? phrase !== char || !KEPT_ALONE.includes(char)
+            : [index - 1, index + 1].some(hasMarkedPartner);
+        if (!marks[index] && !isShown && !(char === key && goesWithOthers)) return char;
+
+        // A name may be cut anywhere, but the host's 范姊 says nothing about 示范姊姊.
+        const isLoose = before + after === 0 || marks[index];
+        return (
+            ((isLoose || after > 0) && hostSpelling(chars, index)?.[0]) ||
+            ((isLoose || before > 0) && hostSpelling(chars, index - 1)?.[1]) ||
+            standard
+        );
+    };
+    return letters.map(choose).join("");
 };
 
 /**
  * Makes a function that converts Simplified text and leaves correct text alone. OpenCC damages
- * Traditional input (里長 becomes 裡長), so it sees only sentences with a certainly Simplified
- * character, and in a mostly Traditional one it changes only those and their neighbours. Words that
- * the host typed in Traditional keep the host's spelling.
+ * Traditional input (里長 becomes 裡長), so outside a Simplified sentence only the words that show
+ * themselves to be Simplified change. Names and quotations stay as the host typed them.
  */
 export const createConverter = (hostText = "") => {
-    let spellings;
-
-    const convertSentence = (sentence) => {
-        const marks = markSimplified(sentence);
-        if (!marks.includes(true)) return sentence;
-        spellings ??= learnSpellings(hostText);
-
-        const chars = Array.from(sentence);
-        const keys = chars.map(simplify);
-        const converted = Array.from(cnToTw(sentence));
-        const traditionalCount = chars.filter((char, index) => char !== keys[index]).length;
-        const mostlySimplified = marks.filter(Boolean).length > traditionalCount;
-
-        const choose = (char, index) => {
-            const suspect =
-                mostlySimplified || marks[index - 1] || marks[index] || marks[index + 1];
-            if (!suspect || char !== keys[index]) return marks[index] ? converted[index] : char;
-            const standard = converted[index] === "臺" ? char : converted[index];
-            return hostSpelling(spellings, keys, index) ?? standard;
-        };
-        return chars.map(choose).join("");
-    };
-
-    return (text) => splitSentences(text).map(convertSentence).join("");
+    const hostSpelling = createHostSpelling(hostText);
+    return (text) =>
+        splitSentences(text)
+            .map((sentence) => convertSentence(sentence, hostSpelling))
+            .join("");
 };

@@ -2,7 +2,7 @@
 const MOST_KNOWN = 50_000;
 
 /** Wraps a function of one character so that each answer is worked out once. */
-export const remembering = (compute) => {
+export const memoizeByChar = (compute) => {
     const known = new Map();
     return (char) => {
         if (known.size > MOST_KNOWN) known.clear();
