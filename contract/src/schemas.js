@@ -192,7 +192,13 @@ export const blandReply = z.object({
 });
 
 export const showNotesRequest = z.object({ ...episodeBrief, script: scriptSchema });
-export const showNotesReply = z.object({ body: filledText(LIMITS.showNotes) });
+export const showNotesReply = z.object({
+    body: filledText(LIMITS.showNotes),
+    heldBack: z
+        .array(z.object({ line: z.string(), reason: z.string() }))
+        .optional()
+        .describe("Whole lines kept out of `body` as unfit to publish, to show to the host."),
+});
 
 export const healthReply = z.object({ status: z.literal("ok"), standIn: z.boolean() });
 export const errorReply = z.object({ error: z.object({ code: z.string(), message: z.string() }) });

@@ -1,38 +1,96 @@
-import { countTyped, LIMITS, splitPlaceholders } from "@youliao/contract";
+import { countTyped, LIMITS } from "@youliao/contract";
+import { z } from "zod";
 import { RelayError } from "../errors.js";
 import { renderPrompt } from "../prompts/index.js";
-import { requireChinese } from "./model/ask.js";
-import { avoidedTerms, findAvoided } from "./text/avoid.js";
-import { splitSentences } from "./text/sentences.js";
-import { tidy } from "./text/tidy.js";
+import { parseObject, requireChinese } from "./model/ask.js";
+import { createMarkReader } from "./script/marks.js";
+import { createQuoteFinder } from "./text/matching.js";
+import { createNotesCleaner } from "./text/notesMarkup.js";
+import { createTidier } from "./text/tidy.js";
+import { createPublishCheck } from "./text/unpublishable.js";
 
-const LINK =
-    /(?:https?:\/\/|www\.)[!-'*-~]+|[\w.+-]*@[\w.-]{2,}|\b[\w.-]+\.(?:com|tw|org|net|io|me|fm|ly|ee|cc|co)\b(?:\/[!-'*-~]*)?/gi;
-const TIMESTAMP = /[（([]?(?:\d{1,2}:)?\d{1,2}:\d{2}[）)\]]?[ \t]*[-–—|｜]?[ \t]*/g;
-const BULLET = "‧ ";
+const BREACHES = z.object({ breaches: z.array(z.string()) });
 
-/** Notes are published as they are, so a sentence that may not be said is dropped, not flagged. */
-const keepPublishable = (notes, script, brief) => {
-    const source = [brief.hostText, ...script.sections.map(({ body }) => body)].join("\n");
-    const avoided = avoidedTerms(brief.avoid);
-    const isPublishable = (sentence) =>
-        (sentence.match(LINK) ?? []).every((link) => source.includes(link)) &&
-        findAvoided(avoided, sentence).length === 0 &&
-        !splitPlaceholders(sentence).some(({ isPlaceholder }) => isPlaceholder);
-    const keepIfSourced = (stamp) => (source.includes(stamp.match(/[\d:]+/)[0]) ? stamp : "");
-    return splitSentences(notes).filter(isPublishable).join("").replace(TIMESTAMP, keepIfSourced);
+/** Passes the notes on in tidied sentences, from the first mark: what precedes it is not notes. */
+const streamNotes = async (messages, clean, { ask, brief, signal, emit }) => {
+    let body, length, tidier, marks;
+
+    const say = (text) => {
+        if (!text) return;
+        length += countTyped(text);
+        if (length >= LIMITS.showNotes) throw new RelayError("model_wrong_shape");
+        body += text;
+        emit({ type: "text", index: 0, text });
+    };
+    const open = () => (tidier ??= createTidier(brief.toTraditional, "", clean));
+    const start = () => {
+        if (body) emit({ type: "restart", index: 0 });
+        [body, length, tidier] = ["", 0, undefined];
+        marks = createMarkReader({ onMark: open, onText: (text) => say(tidier?.push(text)) });
+    };
+
+    start();
+    const onChunk = (chunk) => marks.push(chunk);
+    const reply = await ask.text({ messages, maxTokens: 1500, signal, onChunk, onRestart: start });
+    marks.end();
+    if (!tidier) say(open().push(reply));
+    say(tidier.end());
+    if (body.startsWith("{") && parseObject(body)) throw new RelayError("model_wrong_shape");
+    requireChinese(body);
+    return body;
 };
 
-export const writeShowNotes = async ({ script }, { ask, brief, signal }) => {
-    const reply = await ask.text({
-        messages: renderPrompt("showNotes", { brief, script }),
-        maxTokens: 1500,
-        signal,
+/** The words that the model says break the host's avoid rule, a line of them at a time. */
+const askForBreaches = async (notes, { ask, brief, signal }) => {
+    if (!brief.avoid) return [];
+    const messages = renderPrompt("showNotesAvoid", { brief, notes });
+    const call = { name: "breaches", asked: BREACHES, messages, maxTokens: 400, signal };
+    const { breaches } = await ask.json(call);
+    return breaches.flatMap((quote) => quote.split("\n")).slice(0, LIMITS.passages);
+};
+
+/** Parts the lines that may be published from those that may not. No line is ever cut. */
+const review = async (draft, checkLine, job) => {
+    const breaches = await askForBreaches(draft, job);
+    const reasonFor = (line) => {
+        const breach = breaches.map(createQuoteFinder(line).find).find(Boolean);
+        return breach ? `提到你要避開的內容：${breach}` : checkLine(line);
+    };
+    const lines = draft.split("\n").map((line) => ({ line, reason: reasonFor(line) }));
+    const kept = lines.filter(({ reason }) => !reason).map(({ line }) => line);
+    return {
+        draft,
+        body: kept
+            .join("\n")
+            .replace(/\n{3,}/g, "\n\n")
+            .trim(),
+        heldBack: lines.filter(({ reason }) => reason),
+    };
+};
+
+/** Notes with a line that must not be published are written again, once. What still fails is held back. */
+export const writeShowNotes = async ({ script }, job) => {
+    const { brief, signal, emit } = job;
+    const source = [brief.hostText, ...script.sections.map(({ body }) => body)].join("\n");
+    const [clean, checkLine] = [createNotesCleaner(source), createPublishCheck(source)];
+    const write = async (earlier) => {
+        const messages = renderPrompt("showNotes", { brief, script, earlier });
+        return review(await streamNotes(messages, clean, job), checkLine, job);
+    };
+
+    const first = await write(null);
+    if (first.heldBack.length === 0) return { body: first.body };
+
+    emit({ type: "restart", index: 0 });
+    const second = await write(first).catch((error) => {
+        if (signal.aborted || !first.body || !(error instanceof RelayError)) throw error;
+        return undefined;
     });
-    // Unlike a script, notes keep their list items, under a mark that tidying leaves alone.
-    const listed = reply.replace(/^[ \t]*(?:[-*+][ \t]+|[•・●][ \t]*)/gm, BULLET);
-    const body = tidy(keepPublishable(listed, script, brief), brief.toTraditional);
-    requireChinese(body);
-    if (countTyped(body) >= LIMITS.showNotes) throw new RelayError("model_wrong_shape");
-    return { body };
+    if (second?.heldBack.length === 0) return { body: second.body };
+
+    const { body, heldBack } = second?.body ? second : first;
+    emit({ type: "restart", index: 0 });
+    if (!body) throw new RelayError("model_wrong_shape");
+    emit({ type: "text", index: 0, text: body });
+    return { body, heldBack };
 };

@@ -65,5 +65,6 @@ export const sampleReply = (call) => {
     const [, fewest] = call.prompt.match(/排 (\d) 到 \d 段/) ?? [];
     if (fewest) return JSON.stringify(sampleOutline(Number(fewest)));
     if (/檢查這 \d+ 段/.test(call.prompt)) return sampleChecklist(call);
+    if (call.prompt.includes('{"breaches"')) return JSON.stringify({ breaches: [] });
     return sampleScript(call.prompt) || sampleBody(1);
 };
