@@ -1,6 +1,6 @@
 import { countTyped, isApplicable, LIMITS, splitPlaceholders } from "@youliao/contract";
 import { createQuoteFinder, gramsOf } from "../text/matching.js";
-import { createNumberCheck } from "../text/numbers.js";
+import { createValueCheck } from "../text/numbers.js";
 import { tidy } from "../text/tidy.js";
 import { findingOf } from "./findings.js";
 import { byGravity, FLAWS } from "./flaws.js";
@@ -10,6 +10,10 @@ import { locate } from "./sections.js";
 const FREE_WORDING = 16;
 
 const isChinese = (text) => /\p{Script=Han}/u.test(text);
+
+/** Quotes are found without the space around them, so only a new paragraph break is kept. */
+const breakAddedBy = (find, replace) =>
+    replace.endsWith("\n") && !find.endsWith("\n") ? "\n\n" : "";
 
 const overlap = (a, b, sections) => {
     if (a.sectionIndex !== b.sectionIndex || !a.quote || !b.quote) return false;
@@ -23,16 +27,16 @@ const overlap = (a, b, sections) => {
 /** Makes a function that turns one of the model's edits into a finding, or refuses it. */
 export const createEditCheck = (sections, brief) => {
     const material = createQuoteFinder(brief.hostText);
-    const strayIn = createNumberCheck(brief.hostText);
+    const strayIn = createValueCheck(brief.hostText);
 
     /** It may bring in no number that the host never gave, and little wording without a source. */
-    const addsNothing = (replacement, quote, source) => {
+    const addsNothing = (replacement, { body }, source) => {
         const said = splitPlaceholders(replacement).filter((run) => !run.isPlaceholder);
         const spoken = said.map(({ text }) => text).join("\n");
-        if (strayIn(spoken).some((number) => !quote.includes(number.quote))) return false;
+        if (strayIn(spoken).some((number) => !body.includes(number.quote))) return false;
         const backing = source ? material.find(source) : "";
         if (backing === undefined) return false;
-        const known = gramsOf(`${quote}${backing}`, 2);
+        const known = gramsOf(`${body}${backing}`, 2);
         const fresh = [...gramsOf(spoken, 2)].filter((gram) => !known.has(gram));
         return fresh.length <= FREE_WORDING + (backing ? source.length : 0);
     };
@@ -41,12 +45,13 @@ export const createEditCheck = (sections, brief) => {
         const found = locate(sections, number, (section) => section.findWhole(find));
         if (!found?.section.canHave(flaw, found.quote)) return undefined;
         const { section, quote } = found;
-        const replacement = tidy(replace, brief.toTraditional);
+        const text = tidy(replace, brief.toTraditional);
+        const replacement = text && text + breakAddedBy(find, replace);
         const isSound =
             isApplicable(section.body, { quote, replacement }) &&
             replacement !== quote &&
-            [quote, replacement].every((text) => countTyped(text) <= LIMITS.passageText) &&
-            addsNothing(replacement, quote, source.trim());
+            [quote, replacement].every((side) => countTyped(side) <= LIMITS.passageText) &&
+            addsNothing(replacement, section, source.trim());
         if (!isSound) return undefined;
 
         const say = (text, fallback) => (isChinese(text) ? brief.toTraditional(text) : fallback);

@@ -3,6 +3,9 @@ import { renderPrompt } from "../../prompts/index.js";
 import { shareLength } from "./length.js";
 import { writeSections } from "./sections.js";
 
+/** Models count punctuation whatever they are told, and speech has a mark every five characters. */
+const WITH_PUNCTUATION = 1.2;
+
 /** Writes the outline's sections that come after those already `written`. */
 export const draftScript = async ({ outline, written = [] }, job) => {
     const { brief } = job;
@@ -26,12 +29,15 @@ export const draftScript = async ({ outline, written = [] }, job) => {
             brief,
             outline,
             script: scriptOf(bodies),
-            places: asked,
+            places: asked.map((place) => ({
+                ...place,
+                typed: Math.round(place.chars * WITH_PUNCTUATION),
+            })),
             from,
             to,
             count,
             chars: asked.reduce((total, { chars }) => total + chars, 0),
-            isThin: Boolean(outline.shortfall),
+            isThin: Boolean(outline.shortfall) && brief.answers.length === 0,
             opens: from === 1,
             closes: to === count,
             sponsorAfter: meetsSponsor ? sponsorAfter : null,

@@ -14,16 +14,15 @@ const UNMARKED_SHARE = 1 / 3;
 
 /** Makes a function that takes a section's text as it arrives, and throws once it loops. */
 export const createLoopGuard = () => {
-    let recent = "";
-    let unread = 0;
+    let read = "";
+    let unread = "";
     return (text) => {
-        recent += text;
-        unread += text.length;
-        if (unread < LOOP.tail) return;
-        unread = 0;
-        recent = recent.slice(-LOOP.window);
-        const repeats = recent.split(recent.slice(-LOOP.tail)).length - 1;
-        if (repeats >= LOOP.times) throw new RelayError("model_hollow");
+        unread += text;
+        for (; unread.length >= LOOP.tail; unread = unread.slice(LOOP.tail)) {
+            const tail = unread.slice(0, LOOP.tail);
+            read = (read + tail).slice(-LOOP.window);
+            if (read.split(tail).length > LOOP.times) throw new RelayError("model_hollow");
+        }
     };
 };
 
