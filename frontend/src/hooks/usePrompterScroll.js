@@ -8,8 +8,8 @@ const ROUNDING = 2;
 /** After a longer stall the text carries on from where it stood, and does not leap. */
 const LONGEST_FRAME_MS = 250;
 
-const createMotion = (paragraphCount) => ({
-    heights: Array(paragraphCount).fill(0),
+const createMotion = () => ({
+    heights: [],
     place: 0,
     sentOffset: 0,
     seenOffset: 0,
@@ -22,17 +22,35 @@ const createMotion = (paragraphCount) => ({
 /**
  * Moves a scroll view through the script at a reading rate, outside React's rendering. The hand
  * always wins, and the same words stay on the reading line when the font size changes.
+ * `onMove(place)` hears of each move by the clock or the hand, and not of `goTo(place)`.
  */
-export const usePrompterScroll = ({ paragraphCount, count, speed, fontSize, isMoving }) => {
+export const usePrompterScroll = ({ paragraphCount, count, speed, fontSize, isMoving, onMove }) => {
     const scrollRef = useRef(null);
     const motion = useRef(null);
-    motion.current ??= createMotion(paragraphCount);
+    motion.current ??= createMotion();
+
+    useLayoutEffect(() => {
+        const { current } = motion;
+        current.heights = Array.from(
+            { length: paragraphCount },
+            (_, at) => current.heights[at] ?? 0,
+        );
+        current.moveTo = (place) => {
+            current.place = place;
+            onMove(place);
+        };
+    }, [paragraphCount, onMove]);
 
     const show = useCallback(() => {
         const { current } = motion;
         current.sentOffset = offsetOfPlace(current.heights, current.place);
         scrollRef.current?.scrollTo({ y: current.sentOffset, animated: false });
     }, []);
+
+    const realign = useCallback(() => {
+        cancelAnimationFrame(motion.current.realignFrame);
+        motion.current.realignFrame = requestAnimationFrame(show);
+    }, [show]);
 
     // As measured text reflows, the view shifts by itself before any new height is reported.
     useLayoutEffect(() => {
@@ -43,14 +61,15 @@ export const usePrompterScroll = ({ paragraphCount, count, speed, fontSize, isMo
 
     const onParagraphHeight = useCallback(
         (index, height) => {
+            // In a browser, a screen under another has no size.
+            if (height === 0) return;
             const { current } = motion;
             const now = performance.now();
             current.heights[index] = height;
             if (now < current.reflowUntil) current.reflowUntil = now + SETTLE_MS;
-            cancelAnimationFrame(current.realignFrame);
-            current.realignFrame = requestAnimationFrame(show);
+            realign();
         },
-        [show],
+        [realign],
     );
 
     useEffect(() => {
@@ -63,7 +82,7 @@ export const usePrompterScroll = ({ paragraphCount, count, speed, fontSize, isMo
             if (current.holds.size === 0 && now >= current.handUntil) {
                 const ms = Math.min(now - last, LONGEST_FRAME_MS);
                 const pace = { heights: current.heights, count, speed };
-                current.place = advancePlace(pace, current.place, ms);
+                current.moveTo(advancePlace(pace, current.place, ms));
                 show();
             }
             last = now;
@@ -89,7 +108,9 @@ export const usePrompterScroll = ({ paragraphCount, count, speed, fontSize, isMo
             const isOurs = now < current.reflowUntil || (isEcho && now >= current.handUntil);
             current.seenOffset = offset;
             if (isOurs && current.holds.size === 0) return;
-            current.place = placeAtOffset(current.heights, offset);
+            const { heights } = current;
+            const isAtEnd = placeAtOffset(heights, offset + ROUNDING) === heights.length;
+            current.moveTo(isAtEnd ? heights.length : placeAtOffset(heights, offset));
             current.sentOffset = offset;
             current.handUntil = now + SETTLE_MS;
         };
@@ -97,6 +118,7 @@ export const usePrompterScroll = ({ paragraphCount, count, speed, fontSize, isMo
             ref: scrollRef,
             onScroll,
             scrollEventThrottle: 1,
+            onContentSizeChange: realign,
             onTouchStart: hold("touch"),
             onTouchEnd: letGo("touch"),
             // A phone cancels the touch as its scroll view takes over, and reports the drag instead.
@@ -104,12 +126,17 @@ export const usePrompterScroll = ({ paragraphCount, count, speed, fontSize, isMo
             onScrollBeginDrag: hold("drag"),
             onScrollEndDrag: letGo("drag"),
         };
-    }, []);
+    }, [realign]);
 
-    const rewind = useCallback(() => {
-        motion.current.place = 0;
-        show();
-    }, [show]);
+    const goTo = useCallback(
+        (place) => {
+            const { current } = motion;
+            current.place = place;
+            current.reflowUntil = performance.now() + SETTLE_MS;
+            show();
+        },
+        [show],
+    );
 
-    return { scrollProps, onParagraphHeight, rewind };
+    return { scrollProps, onParagraphHeight, goTo };
 };

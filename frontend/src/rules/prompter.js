@@ -1,20 +1,23 @@
-import { CHARS_PER_MINUTE, countSpoken } from "@youliao/contract";
+import { CHARS_PER_MINUTE, countSpoken, findPlaceholders } from "@youliao/contract";
 
 /** Speed 3 is the usual pace of speech, each step is an eighth of it, and 0 stands still. */
 export const readingRate = (speed) => (speed === 0 ? 0 : CHARS_PER_MINUTE * (1 + (speed - 3) / 8));
 
 /** The script as paragraphs. The first of each section carries its heading, which is not spoken. */
 export const toParagraphs = (sections) =>
-    sections.flatMap(({ heading, body }) =>
+    sections.flatMap(({ id, heading, body }) =>
         body
             .split("\n")
             .map((line) => line.trim())
             .filter(Boolean)
-            .map((text, index) => ({ text, heading: index === 0 ? heading : "" })),
+            .map((text, index) => ({ sectionId: id, text, heading: index === 0 ? heading : "" })),
     );
 
 export const spokenLength = (paragraphs) =>
     paragraphs.reduce((count, { text }) => count + countSpoken(text), 0);
+
+export const countPlaceholders = (paragraphs) =>
+    paragraphs.reduce((count, { text }) => count + findPlaceholders(text).length, 0);
 
 /*
  * A place in the script is a paragraph's index plus the fraction of it that has been read. Unlike a
@@ -42,4 +45,33 @@ export const advancePlace = ({ heights, count, speed }, place, ms) => {
     const share = (readingRate(speed) * ms) / 60_000 / Math.max(1, count);
     const distance = share * offsetOfPlace(heights, heights.length);
     return placeAtOffset(heights, offsetOfPlace(heights, place) + distance);
+};
+
+/** Each section's first paragraph, with its `place` and the `paragraphCount` of the section. */
+export const sectionStarts = (paragraphs) => {
+    const starts = [];
+    paragraphs.forEach((paragraph, place) => {
+        if (paragraph.sectionId !== paragraphs[place - 1]?.sectionId) {
+            starts.push({ ...paragraph, place, paragraphCount: 0 });
+        }
+        starts[starts.length - 1].paragraphCount += 1;
+    });
+    return starts;
+};
+
+/** A place as a section and the share of it that has been read, which outlives edits elsewhere. */
+export const toBookmark = (paragraphs, place) => {
+    const start = sectionStarts(paragraphs)
+        .filter((section) => section.place <= place)
+        .pop();
+    const share = Math.min(1, (place - start.place) / start.paragraphCount);
+    return { sectionId: start.sectionId, share };
+};
+
+/** The top, if there is no bookmark or its section is gone. */
+export const placeOfBookmark = (paragraphs, bookmark) => {
+    const start = sectionStarts(paragraphs).find(
+        ({ sectionId }) => sectionId === bookmark?.sectionId,
+    );
+    return start ? start.place + bookmark.share * start.paragraphCount : 0;
 };

@@ -2,13 +2,14 @@ import { splitPlaceholders } from "@youliao/contract";
 import { memo } from "react";
 import { Text, View } from "react-native";
 import { COLORS, tint } from "../../constants/theme";
+import { breakLines } from "../../rules/lineBreaks";
 import AppText from "../ui/AppText";
 
 const LINE_HEIGHT = 1.5;
 const PLACEHOLDER = { color: COLORS.warning, backgroundColor: tint("warning") };
 
-/** One paragraph of the teleprompter. Its spacing is padding, so that its height includes it. */
-const Paragraph = ({ index, heading, text, fontSize, onHeight }) => (
+/** One paragraph, in lines of `lineWidth` ems. Its spacing is padding, so its height includes it. */
+const Paragraph = ({ index, heading, text, fontSize, lineWidth, onHeight }) => (
     <View
         testID="paragraph"
         style={{ paddingBottom: fontSize * 0.6 }}
@@ -24,7 +25,7 @@ const Paragraph = ({ index, heading, text, fontSize, onHeight }) => (
             allowFontScaling={false}
             style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT }}
         >
-            {splitPlaceholders(text).map((run) =>
+            {splitPlaceholders(breakLines(text, lineWidth).join("\n")).map((run) =>
                 run.isPlaceholder ? (
                     <Text key={run.start} style={PLACEHOLDER}>
                         {run.text}

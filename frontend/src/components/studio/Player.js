@@ -19,6 +19,7 @@ const Player = () => {
             <IconButton
                 icon="play-back"
                 label={studio.skipBack(SKIP_SECONDS)}
+                repeats
                 onPress={() => skip(-1)}
             />
             <SeekBar
@@ -31,6 +32,7 @@ const Player = () => {
             <IconButton
                 icon="play-forward"
                 label={studio.skipForward(SKIP_SECONDS)}
+                repeats
                 onPress={() => skip(1)}
             />
             <IconButton icon="close" label={studio.stopPlaying} onPress={stopPlaying} />

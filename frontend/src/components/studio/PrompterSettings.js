@@ -20,6 +20,7 @@ const Stepper = ({ setting, range, step = 1, less, more, describe, detail }) => 
             <IconButton
                 icon="remove"
                 label={less}
+                repeats
                 disabled={value <= range.min}
                 onPress={moveBy(-step)}
             />
@@ -40,6 +41,7 @@ const Stepper = ({ setting, range, step = 1, less, more, describe, detail }) => 
             <IconButton
                 icon="add"
                 label={more}
+                repeats
                 disabled={value >= range.max}
                 onPress={moveBy(step)}
             />

@@ -2,7 +2,6 @@ import { openSettings } from "expo-linking";
 import { retryUnsaved } from "../../actions/recorder";
 import { tell } from "../../context/useDialogStore";
 import { showNotice } from "../../context/useRecorderStore";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useStrings } from "../../hooks/useStrings";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
@@ -18,9 +17,6 @@ const TONES = {
 
 const RecorderNotice = ({ notice }) => {
     const { common, studio } = useStrings();
-    const message = studio.notices[notice];
-    // A Notice reads out only a failure, and a host who is reading aloud must hear of these too.
-    useAnnouncement(notice in TONES ? message : null);
 
     const goToSettings = async () => {
         try {
@@ -36,7 +32,12 @@ const RecorderNotice = ({ notice }) => {
     };
 
     return (
-        <Notice tone={TONES[notice] ?? "danger"} message={message} action={actions[notice]}>
+        <Notice
+            tone={TONES[notice] ?? "danger"}
+            message={studio.notices[notice]}
+            isAnnounced
+            action={actions[notice]}
+        >
             {notice === "denied" && (
                 <Button variant="quiet" label={common.ok} onPress={() => showNotice(null)} />
             )}

@@ -1,18 +1,18 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback, useMemo, useRef, useState } from "react";
+import { useCallback, useRef } from "react";
 import { ScrollView } from "react-native";
-import { stopPlaying } from "../../actions/playback";
 import { enterStudio, startTake } from "../../actions/recorder";
 import { usePlaybackStore } from "../../context/usePlaybackStore";
-import { useRecorderStore } from "../../context/useRecorderStore";
-import { useRecord } from "../../hooks/useEpisode";
+import { selectIsMidTake, useRecorderStore } from "../../context/useRecorderStore";
+import { usePrompterScript } from "../../hooks/usePrompterScript";
+import { useRehearsal } from "../../hooks/useRehearsal";
 import { useStrings } from "../../hooks/useStrings";
 import { useTakeGuard } from "../../hooks/useTakeGuard";
-import { toParagraphs } from "../../rules/prompter";
-import Button from "../ui/Button";
+import { countPlaceholders } from "../../rules/prompter";
 import EmptyState from "../ui/EmptyState";
 import Screen from "../ui/Screen";
 import Player from "./Player";
+import PrompterJumps from "./PrompterJumps";
 import PrompterSettings from "./PrompterSettings";
 import TakeShelf from "./TakeShelf";
 import Teleprompter from "./Teleprompter";
@@ -20,14 +20,14 @@ import Transport from "./Transport";
 
 const Studio = ({ episodeId }) => {
     const { studio } = useStrings();
-    const sections = useRecord(episodeId, "script", (script) => script?.sections);
-    const paragraphs = useMemo(() => toParagraphs(sections ?? []), [sections]);
-    const hasScript = paragraphs.length > 0;
     const phase = useRecorderStore((state) => state.phase);
+    const isMidTake = useRecorderStore(selectIsMidTake);
     const hasPlayer = usePlaybackStore((state) => state.take !== null);
-    const [isRehearsing, setIsRehearsing] = useState(false);
+    const rehearsal = useRehearsal();
+    const paragraphs = usePrompterScript(episodeId, phase !== "idle" || rehearsal.isRehearsing);
+    const hasScript = paragraphs.length > 0;
     const teleprompter = useRef(null);
-    if (isRehearsing && phase !== "idle") setIsRehearsing(false);
+    const modeBetweenTakes = rehearsal.isRehearsing ? "rehearsing" : "still";
 
     useFocusEffect(useCallback(() => enterStudio(episodeId), [episodeId]));
     useTakeGuard();
@@ -37,43 +37,32 @@ const Studio = ({ episodeId }) => {
             title={studio.title}
             scrolls={false}
             actions={
-                hasScript && (
-                    <Button
-                        variant="quiet"
-                        icon="arrow-up"
-                        label={studio.toStart}
-                        onPress={() => teleprompter.current.rewind()}
-                    />
-                )
+                hasScript && <PrompterJumps paragraphs={paragraphs} teleprompter={teleprompter} />
             }
             footer={
                 <>
                     {hasPlayer ? <Player /> : hasScript && <PrompterSettings />}
                     <Transport
-                        canRehearse={hasScript}
-                        isRehearsing={isRehearsing}
-                        onRehearse={(isOn) => {
-                            stopPlaying();
-                            setIsRehearsing(isOn);
-                        }}
-                        onRecord={() => startTake(0)}
+                        rehearsal={hasScript ? rehearsal : null}
+                        onRecord={() => startTake(countPlaceholders(paragraphs))}
                     />
                 </>
             }
         >
             {hasScript ? (
                 <Teleprompter
-                    key={paragraphs.length}
                     ref={teleprompter}
+                    episodeId={episodeId}
                     paragraphs={paragraphs}
-                    isMoving={phase === "recording" || isRehearsing}
+                    mode={isMidTake ? phase : modeBetweenTakes}
+                    onRehearsed={rehearsal.end}
                 />
             ) : (
                 <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="grow">
                     <EmptyState icon="mic" {...studio.noScript} />
                 </ScrollView>
             )}
-            {!isRehearsing && <TakeShelf episodeId={episodeId} />}
+            {!rehearsal.isRehearsing && <TakeShelf episodeId={episodeId} />}
         </Screen>
     );
 };

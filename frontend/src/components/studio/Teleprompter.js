@@ -1,31 +1,35 @@
-import { useImperativeHandle, useMemo, useState } from "react";
+import { useImperativeHandle, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSettingsStore } from "../../context/useSettingsStore";
-import { usePrompterScroll } from "../../hooks/usePrompterScroll";
+import { usePrompterPlace } from "../../hooks/usePrompterPlace";
 import { useStrings } from "../../hooks/useStrings";
-import { spokenLength } from "../../rules/prompter";
 import Icon from "../ui/Icon";
 import Paragraph from "./Paragraph";
 
-/** The host reads this share of the window below the top: high up, with the last lines in sight. */
-const READING_LINE = 0.14;
+const MARGINS = { left: 24, right: 4 };
 
-/** The script in large type, scrolling while `isMoving`. `ref.current.rewind()` starts it over. */
-const Teleprompter = ({ paragraphs, isMoving, ref }) => {
+/** Android rounds a font's size up to whole pixels, so a line is not filled to the brim. */
+const LINE_FILL = 0.99;
+
+/** How far below its top the host reads: high up, with the last lines in sight if there is room. */
+const readingLineIn = (windowHeight) => Math.round(Math.max(16, 0.3 * (windowHeight - 450)));
+
+/** The script in large type. `ref.current` has `jumpTo` and `getBookmark` of `usePrompterPlace`. */
+const Teleprompter = ({ episodeId, paragraphs, mode, onRehearsed, ref }) => {
     const { studio } = useStrings();
     const fontSize = useSettingsStore((settings) => settings.fontSize);
     const speed = useSettingsStore((settings) => settings.scrollSpeed);
+    const screen = useWindowDimensions();
+    const [width, setWidth] = useState(screen.width);
     const [height, setHeight] = useState(0);
-    const line = Math.round(useWindowDimensions().height * READING_LINE);
-    const count = useMemo(() => spokenLength(paragraphs), [paragraphs]);
-    const { scrollProps, onParagraphHeight, rewind } = usePrompterScroll({
-        paragraphCount: paragraphs.length,
-        count,
-        speed,
-        fontSize,
-        isMoving,
-    });
-    useImperativeHandle(ref, () => ({ rewind }), [rewind]);
+    const line = readingLineIn(screen.height);
+    const lineWidth = (LINE_FILL * (width - MARGINS.left - MARGINS.right)) / fontSize;
+    const { scrollProps, onParagraphHeight, jumpTo, getBookmark } = usePrompterPlace(
+        episodeId,
+        paragraphs,
+        { mode, onRehearsed, speed, fontSize },
+    );
+    useImperativeHandle(ref, () => ({ jumpTo, getBookmark }), [jumpTo, getBookmark]);
 
     return (
         <View className="flex-1">
@@ -37,9 +41,13 @@ const Teleprompter = ({ paragraphs, isMoving, ref }) => {
                 tabIndex={0}
                 indicatorStyle="white"
                 onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+                onContentSizeChange={(contentWidth) => {
+                    if (contentWidth > 0) setWidth(contentWidth);
+                    scrollProps.onContentSizeChange();
+                }}
                 contentContainerStyle={{
-                    paddingLeft: 24,
-                    paddingRight: 8,
+                    paddingLeft: MARGINS.left,
+                    paddingRight: MARGINS.right,
                     paddingTop: line,
                     paddingBottom: Math.max(0, height - line),
                 }}
@@ -49,8 +57,10 @@ const Teleprompter = ({ paragraphs, isMoving, ref }) => {
                         key={index}
                         index={index}
                         fontSize={fontSize}
+                        lineWidth={lineWidth}
                         onHeight={onParagraphHeight}
-                        {...paragraph}
+                        heading={paragraph.heading}
+                        text={paragraph.text}
                     />
                 ))}
             </ScrollView>

@@ -1,17 +1,17 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { pauseTake, resumeTake, stopTake } from "../../actions/recorder";
 import { selectIsMidTake, useRecorderStore } from "../../context/useRecorderStore";
 import { useStrings } from "../../hooks/useStrings";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
+import Touchable from "../ui/Touchable";
 import TakeTimer from "./TakeTimer";
 
 const RoundButton = ({ icon, label, onPress, isMain, disabled }) => (
-    <Pressable
-        role="button"
+    <Touchable
         aria-label={label}
         disabled={disabled}
-        onPress={() => onPress()}
+        onPress={onPress}
         className={`items-center active:opacity-70 ${disabled ? "opacity-50" : "opacity-100"}`}
     >
         <View
@@ -26,11 +26,11 @@ const RoundButton = ({ icon, label, onPress, isMain, disabled }) => (
                 {label}
             </AppText>
         )}
-    </Pressable>
+    </Touchable>
 );
 
 /** The timer, Record or Pause or Resume, and beside it Stop, or Rehearse between takes. */
-const Transport = ({ canRehearse, isRehearsing, onRehearse, onRecord }) => {
+const Transport = ({ rehearsal, onRecord }) => {
     const { studio } = useStrings();
     const phase = useRecorderStore((state) => state.phase);
     const isMidTake = useRecorderStore(selectIsMidTake);
@@ -50,11 +50,11 @@ const Transport = ({ canRehearse, isRehearsing, onRehearse, onRecord }) => {
             <RoundButton isMain {...main} />
             <View className="flex-1 items-center">
                 {isMidTake && <RoundButton icon="stop" label={studio.stop} onPress={stopTake} />}
-                {phase === "idle" && canRehearse && (
+                {phase === "idle" && rehearsal && (
                     <RoundButton
-                        icon={isRehearsing ? "pause" : "reader-outline"}
-                        label={isRehearsing ? studio.endRehearsal : studio.rehearse}
-                        onPress={() => onRehearse(!isRehearsing)}
+                        icon={rehearsal.isRehearsing ? "pause" : "reader-outline"}
+                        label={rehearsal.isRehearsing ? studio.endRehearsal : studio.rehearse}
+                        onPress={rehearsal.isRehearsing ? rehearsal.end : rehearsal.begin}
                     />
                 )}
             </View>

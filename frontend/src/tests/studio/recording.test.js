@@ -1,5 +1,5 @@
 import { openSettings } from "expo-linking";
-import { act, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { AppState, Platform } from "react-native";
 import { audioFiles, device } from "../mocks/audio/device";
 import { disk } from "../mocks/disk";
@@ -36,11 +36,15 @@ const skipAhead = async (milliseconds) => {
     await settle(1000);
 };
 
+const loseFocus = async () => {
+    const blurs = AppState.addEventListener.mock.calls.filter(([event]) => event === "blur");
+    await act(async () => blurs.forEach(([, listener]) => listener()));
+};
+
 /** iOS pauses the recorder and says nothing. Android records on, and the app only loses focus. */
 const receiveCall = async () => {
     device.recorder.interrupt();
-    const blurs = AppState.addEventListener.mock.calls.filter(([event]) => event === "blur");
-    await act(async () => blurs.forEach(([, listener]) => listener()));
+    await loseFocus();
 };
 
 test("acceptance 7: 10 s with a pause give one take of that length, which plays back", async () => {
@@ -104,6 +108,30 @@ test("it records offline and with no script, and a double tap makes one take", a
         await settle(3000);
     }
     expect(storedLengths()).toEqual([3000]);
+});
+
+test("a double tap on Record does not pause, and one on Stop starts no rehearsal", async () => {
+    const touch = async (name, pageX, thenMs) => {
+        fireEvent.press(button(name), {
+            nativeEvent: { pageX, pageY: 780, timestamp: Date.now() },
+        });
+        await settle(thenMs);
+    };
+    await openStudio();
+    await touch(studio.record, 195, 200);
+    await touch(studio.pause, 195, 2800);
+    await touch(studio.stop, 310, 200);
+    await touch(studio.rehearse, 310, 1000);
+    expect(storedLengths()).toEqual([3000]);
+    expect(button(studio.rehearse)).toBeOnTheScreen();
+});
+
+test("the jump list, which on Android takes the window's focus, does not pause a take", async () => {
+    await openStudio();
+    await recordFor(2000);
+    await tap(zh.list.jump);
+    await loseFocus();
+    expect(device.recorder.isRunning).toBe(true);
 });
 
 test("a call pauses the take, resets nothing, and Stop keeps its true length", async () => {

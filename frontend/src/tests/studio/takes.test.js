@@ -103,6 +103,21 @@ test("a take whose file is gone says so, and can still be deleted", async () => 
     expect(storedLengths()).toEqual([3000]);
 });
 
+test("a notice leaves the list of takes mounted, and so where it was scrolled to", async () => {
+    const list = screen.getByTestId("takes");
+    await tap(studio.copyOut(FIRST));
+    expectNotice("copied");
+    expect(screen.getByTestId("takes")).toBe(list);
+});
+
+test("a name with [ ] is copied under a name that can be read", async () => {
+    await tap(studio.rename(FIRST));
+    await type(studio.renaming.label, "[EP3] 開場");
+    await tapInDialog(studio.renaming.confirmLabel);
+    await tap(studio.copyOut("[EP3] 開場"));
+    expect(audioFiles().at(-1)).toMatch(/picked\/\(EP3\) 開場 我在最低點全賣了\.m4a$/);
+});
+
 test("a take is copied to the picked folder, and never over an earlier copy", async () => {
     const copies = () => audioFiles().filter((path) => path.includes("//picked/"));
     device.cancelsPicker = true;
