@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { expect, test } from "./support/fixtures.js";
-import { episodeOf, openWith, scriptOf } from "./support/records.js";
+import { episodeOf, openWith, scriptOf, takesOf } from "./support/records.js";
 import {
     answerDialog,
     button,
@@ -13,13 +13,13 @@ import {
 
 const TITLE = "我在最低點全賣了";
 const lineOf = (number) =>
-    `第${number}段，那天我躲在公司廁所，把手上的股票全部賣掉。〔你的例子：賠了多少〕`;
+    `第${number}段，那天我躲在公司廁所，把手上的股票全部賣掉。同事怡君問我，到底賠了多少？`;
 
 /** Stores an episode with a script of 60 numbered paragraphs, and opens its Studio. */
-const openStudio = async (page) => {
+const openStudio = async (page, groups) => {
     const body = Array.from({ length: 60 }, (_, index) => lineOf(index + 1)).join("\n");
     const script = scriptOf([{ heading: "開場", body }]);
-    await openWith(page, "/studio?id=e1", episodeOf({ title: TITLE, script }));
+    await openWith(page, "/studio?id=e1", episodeOf({ title: TITLE, script, ...groups }));
 };
 
 const prompter = (page) => page.getByRole("region", { name: "提詞機" });
@@ -104,6 +104,104 @@ test("a reload in mid-take keeps what had been recorded", async ({ page }) => {
     await answerDialog(page, "知道了");
     await expect(takes(page)).toHaveCount(1);
     expect((await decodeFirstTake(page)).seconds).toBeGreaterThan(2);
+});
+
+test("a reload in a pause keeps the part of a second before it too", async ({ page }) => {
+    page.on("dialog", (dialog) => dialog.accept());
+    await page.addInitScript(() => {
+        // No whole second ever arrives, so all that is stored is what Pause flushes.
+        const { start } = MediaRecorder.prototype;
+        MediaRecorder.prototype.start = function () {
+            start.call(this, 60_000);
+        };
+    });
+    await openStudio(page);
+    await button(page, "錄音").click();
+    await untilSecond(page, 2);
+    await button(page, "暫停").click();
+    await expect.poll(() => storedAudio(page)).toHaveLength(1);
+    await page.reload();
+    await answerDialog(page, "知道了");
+    expect((await decodeFirstTake(page)).seconds).toBeGreaterThan(1.5);
+});
+
+test("the meter moves with the input, and a muted microphone pauses the take", async ({ page }) => {
+    await page.addInitScript(() => {
+        const { start } = MediaRecorder.prototype;
+        MediaRecorder.prototype.start = function (...options) {
+            window.microphone = this.stream.getTracks()[0];
+            start.apply(this, options);
+        };
+    });
+    await openStudio(page);
+    await button(page, "錄音").click();
+    const meter = page.getByRole("meter", { name: "收音音量" });
+    await expect(meter).toHaveAttribute("aria-valuenow", /^[1-9]\d+/);
+    await page.evaluate(() => (window.microphone.enabled = false));
+    await expect(page.getByRole("alert")).toContainText("完全收不到聲音");
+    await expect(button(page, "繼續")).toBeVisible();
+});
+
+test("a take that is paused can be moved through by a tap on its bar", async ({ page }) => {
+    await openStudio(page);
+    await recordTake(page, 8);
+    await button(page, "播放「錄音 1」").click();
+    const bar = page.getByRole("slider", { name: "播放位置" });
+    await expect(bar).toHaveAttribute("aria-valuenow", "1");
+    await button(page, "暫停播放「錄音 1」").click();
+    const seconds = Number(await bar.getAttribute("aria-valuemax"));
+    const { width } = await bar.boundingBox();
+    await bar.click({ position: { x: (width * 5.5) / seconds, y: 30 } });
+    await button(page, "播放「錄音 1」").click();
+    await expect(bar).toHaveText(/^00:0[56] /, { timeout: 2000 });
+    await expect(bar).toHaveCount(0);
+});
+
+test.describe("on the smallest phone, with six takes", () => {
+    test.use({ viewport: { width: 320, height: 568 } });
+
+    const openWithTakes = (page) =>
+        openStudio(page, { recordings: takesOf(...Array(6).fill(5000)) });
+
+    test("three lines of script are in sight", async ({ page }) => {
+        await openWithTakes(page);
+        const view = await prompter(page).boundingBox();
+        const text = await page.getByText(/^第1段/).boundingBox();
+        expect(view.y + view.height - text.y).toBeGreaterThan(3 * 48);
+    });
+
+    test("a notice moves no take under the finger", async ({ page }) => {
+        await openWithTakes(page);
+        const bin = button(page, "刪除「錄音 2」");
+        await bin.scrollIntoViewIfNeeded();
+        const before = await bin.boundingBox();
+        await button(page, "把「錄音 2」複製到資料夾").click();
+        await expect(page.getByRole("alert")).toBeVisible();
+        expect(await bin.boundingBox()).toEqual(before);
+    });
+
+    test("the microphone notice shows its whole button", async ({ page, context }) => {
+        await context.clearPermissions();
+        await context.grantPermissions([]);
+        await openWithTakes(page);
+        await button(page, "錄音").click();
+        await expect(button(page, "開啟系統設定")).toBeInViewport({ ratio: 1 });
+        await button(page, "知道了").click();
+        await expect(takes(page)).toHaveCount(6);
+    });
+});
+
+test("the browser adds no line break of its own, at any font size", async ({ page }) => {
+    await openStudio(page);
+    for (let step = 0; step < 2; step += 1) await button(page, "縮小字級").click();
+    for (let size = 24; size <= 48; size += 4) {
+        const text = page.getByText(/^第55段/);
+        await expect(text).toHaveCSS("font-size", `${size}px`);
+        const lines = (await text.textContent()).split("\n");
+        expect(lines.join("|")).toContain("同事怡君");
+        expect((await text.boundingBox()).height).toBeCloseTo(lines.length * size * 1.5, -1);
+        if (size < 48) await button(page, "放大字級").click();
+    }
 });
 
 test.describe("with the microphone refused", () => {

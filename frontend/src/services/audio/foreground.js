@@ -11,14 +11,6 @@ export const untilInFront = () =>
         });
     });
 
-let ownWindows = 0;
-
-/** On Android the app's own dialogs take its focus too. Returns a function for when one closes. */
-export const holdOwnWindow = () => {
-    ownWindows += 1;
-    return () => void (ownWindows -= 1);
-};
-
 /** Calls back when something else takes the screen. Returns a function that stops listening. */
 export const onCovered = (callback) => {
     const subscriptions = [
@@ -27,8 +19,6 @@ export const onCovered = (callback) => {
         }),
     ];
     // Android has no "inactive": a window over the app only takes its focus.
-    if (Platform.OS === "android") {
-        subscriptions.push(AppState.addEventListener("blur", () => ownWindows === 0 && callback()));
-    }
+    if (Platform.OS === "android") subscriptions.push(AppState.addEventListener("blur", callback));
     return () => subscriptions.forEach((subscription) => subscription?.remove());
 };
