@@ -109,6 +109,7 @@ const WALKS = {
         await see("renaming", page.getByRole("dialog"));
         await answerDialog(page, t.common.cancel);
         await button(page, t.studio.record).click();
+        await answerDialog(page, t.studio.unfilled.confirmLabel);
         await untilSecond(page, 1);
         await button(page, t.studio.pause).click();
         await see("paused", button(page, t.studio.resume));

@@ -69,7 +69,7 @@ export const usePrompterPlace = (episodeId, paragraphs, { mode, onRehearsed, ...
         reading.paragraphs = paragraphs;
         reading.place = carry(reading.place);
         reading.takeStart = carry(reading.takeStart);
-        goTo(reading.place);
+        goTo(reading.place, { isNewText: before !== null });
     }, [episodeId, paragraphs, reading, goTo]);
 
     useLayoutEffect(() => {

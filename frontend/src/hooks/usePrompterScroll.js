@@ -129,11 +129,14 @@ export const usePrompterScroll = ({ paragraphCount, count, speed, fontSize, isMo
     }, [realign]);
 
     const goTo = useCallback(
-        (place) => {
+        (place, { isNewText } = {}) => {
             const { current } = motion;
             current.place = place;
-            current.reflowUntil = performance.now() + SETTLE_MS;
+            current.handUntil = 0;
+            if (isNewText) current.reflowUntil = performance.now() + SETTLE_MS;
             show();
+            // So that the report of a jump backwards is known for our own.
+            current.seenOffset = Math.min(current.seenOffset, current.sentOffset);
         },
         [show],
     );
