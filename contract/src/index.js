@@ -1,4 +1,3 @@
-export * from "./answers.js";
 export * from "./calls.js";
 export * from "./counting.js";
 export * from "./drafting.js";

@@ -2,7 +2,7 @@ import "../global.css";
 import { Slot } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import Breakdown from "../src/components/Breakdown";
+import FullScreenMessage from "../src/components/FullScreenMessage";
 import DialogHost from "../src/components/ui/DialogHost";
 import { LastTapShield } from "../src/components/ui/TapShield";
 import { COLORS } from "../src/constants/theme";
@@ -18,7 +18,10 @@ const RootLayout = () => {
             <StatusBar style="light" />
             {status === "ready" && <Slot />}
             {status === "failed" && (
-                <Breakdown {...launchFailed} action={{ label: common.retry, onPress: launch }} />
+                <FullScreenMessage
+                    {...launchFailed}
+                    action={{ label: common.retry, onPress: launch }}
+                />
             )}
             <LastTapShield />
             <DialogHost />

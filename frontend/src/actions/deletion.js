@@ -1,11 +1,12 @@
 import { eraseEpisode, eraseEverything } from "../services/storage/episodes";
 import { askToDelete, tell } from "../context/useDialogStore";
-import { cancelJob, useJobsStore } from "../context/useJobsStore";
+import { abortJob, useJobsStore } from "../context/useJobsStore";
 import { getEpisode, unlistEpisode, useLibraryStore } from "../context/useLibraryStore";
 import { resetCount } from "../context/useQuotaStore";
-import { forgetRecords, useRecordsStore } from "../context/useRecordsStore";
+import { discardRecord, forgetRecords, useRecordsStore } from "../context/useRecordsStore";
 import { flushSaves } from "../context/useSaveStore";
 import { getStrings } from "../context/useSettingsStore";
+import { dismissFailure } from "./jobs";
 import { loadStoredState } from "./launch";
 
 const reportFailure = () => {
@@ -20,17 +21,23 @@ export const confirmEpisodeDeletion = (episodeId) => {
 };
 
 export const deleteEpisode = (episodeId) => {
-    cancelJob(episodeId);
+    abortJob(episodeId);
     return eraseEpisode(episodeId, () => {
         unlistEpisode(episodeId);
         forgetRecords(episodeId);
     }).catch(reportFailure);
 };
 
+/** Deletes an outline, a script or show notes, with its history. */
+export const deleteWork = (episodeId, group) => {
+    dismissFailure(episodeId);
+    discardRecord(episodeId, group);
+};
+
 /** Deletes everything but the entitlement. Resolves to whether it all went. */
 export const deleteAllData = async () => {
     const { running, failed } = useJobsStore.getState();
-    Object.keys({ ...running, ...failed }).forEach(cancelJob);
+    Object.keys({ ...running, ...failed }).forEach(abortJob);
     await flushSaves();
     useLibraryStore.setState({ episodes: [] });
     useRecordsStore.setState({}, true);

@@ -1,79 +1,20 @@
-import { generationHeldBy, mayGenerate } from "../rules/allowance";
-import { describeProblem } from "../rules/messages";
-import { prepareRequest, TASKS } from "../rules/tasks";
-import { newId } from "../services/ids";
-import { getBackground } from "./edits";
-import { RUNNERS } from "./jobRunners";
 import { askToConfirm, tell } from "../context/useDialogStore";
-import { getJob, selectRunningIds, setFailure, setJob, useJobsStore } from "../context/useJobsStore";
-import { getEpisode, selectHeldIds, useLibraryStore } from "../context/useLibraryStore";
-import { countGeneration, useQuotaStore } from "../context/useQuotaStore";
+import { getJob, selectReservedIds, useJobsStore } from "../context/useJobsStore";
+import { getEpisode } from "../context/useLibraryStore";
+import { useQuotaStore } from "../context/useQuotaStore";
 import {
-    changeRecord,
     getRecord,
     loadRecords,
     selectIsUnreadable,
     useRecordsStore,
 } from "../context/useRecordsStore";
-import { identifyRelay, useRelayStore } from "../context/useRelayStore";
-import { flushSaves } from "../context/useSaveStore";
+import { useRelayStore } from "../context/useRelayStore";
 import { getStrings } from "../context/useSettingsStore";
-
-const workOf = (episodeId) => ({
-    title: getEpisode(episodeId).title,
-    background: getBackground(episodeId),
-    outline: getRecord(episodeId, "outline"),
-    script: getRecord(episodeId, "script"),
-    showNotes: getRecord(episodeId, "showNotes"),
-});
-
-const runJob = async (task, request, work, generationId) => {
-    const { episodeId, kind } = task;
-    const controller = new AbortController();
-    const { signal } = controller;
-    const whileRunning =
-        (action) =>
-        (...values) =>
-            !signal.aborted && action(...values);
-    const update = whileRunning((changes) =>
-        setJob(episodeId, { ...getJob(episodeId), ...changes }),
-    );
-    const change = (changeData) => {
-        const isChanged = changeRecord(episodeId, TASKS[kind].group, changeData);
-        flushSaves();
-        return isChanged;
-    };
-
-    setFailure(episodeId, null);
-    update({
-        task,
-        retryTask: task,
-        request,
-        generationId,
-        controller,
-        startedAt: Date.now(),
-        step: kind,
-        liveText: {},
-    });
-    identifyRelay();
-    try {
-        await RUNNERS[kind]({
-            task,
-            request,
-            work,
-            generationId,
-            signal,
-            update,
-            showText: (liveText) => update({ liveText }),
-            save: whileRunning(change),
-            undo: change,
-            count: whileRunning(() => countGeneration(generationId)),
-        });
-    } catch ({ code }) {
-        if (!signal.aborted) setFailure(episodeId, { task: getJob(episodeId).retryTask, code });
-    }
-    if (!signal.aborted) setJob(episodeId, null);
-};
+import { generationsLeft } from "../rules/allowance";
+import { describeProblem } from "../rules/messages";
+import { runJob } from "./jobs";
+import { prepareRequest, TASKS } from "./tasks";
+import { getWork } from "./work";
 
 /** Says what keeps something from being generated. A field that is at fault scrolls into view. */
 export const explainRefusal = (message) => {
@@ -82,46 +23,36 @@ export const explainRefusal = (message) => {
     return "refused";
 };
 
-/** Finishing or replacing an unchecked draft carries on the generation that it holds. */
-const generationIdFor = ({ kind }, { script }) => {
-    const held = generationHeldBy(script);
-    const isUncounted = !useQuotaStore.getState().countedIds.includes(held);
-    const carriesOn = kind === "check" || (kind === "script" && isUncounted);
-    return (carriesOn && held) || newId();
-};
-
-const hasAllowanceFor = (generationId) => {
-    const heldIds = [
-        ...selectHeldIds(useLibraryStore.getState()),
-        ...selectRunningIds(useJobsStore.getState()),
-    ];
-    return mayGenerate(useQuotaStore.getState(), heldIds, generationId, new Date());
+const hasAllowance = () => {
+    const reservedIds = selectReservedIds(useJobsStore.getState());
+    return generationsLeft(useQuotaStore.getState(), reservedIds, new Date()) > 0;
 };
 
 const questionBefore = (task, work) => {
     const { generation, groups } = getStrings();
     const { group, replacesEdits } = TASKS[task.kind];
-    const hasEdits = replacesEdits(work, task);
+    const hasEdits = replacesEdits?.(work, task);
     if (!hasEdits && !task.mode) return null;
-    const name = task.kind === "section" ? generation.thisSection : groups[group];
     return {
         icon: "sparkles",
         tone: "generation",
         title: task.mode ? generation.switchTitle : generation.replaceTitle,
-        message: hasEdits ? generation.replaceMessage(name) : generation.switchMessage,
+        message: hasEdits ? generation.replaceMessage(groups[group]) : generation.switchMessage,
         confirmLabel: generation.regenerate,
     };
 };
 
 /**
- * Starts a task if it can run and the host agrees to whatever it replaces.
+ * Starts a task if it can run and the host agrees to whatever it replaces. One with `opensResult`
+ * never replaces anything: where its result exists already, nothing starts.
  *
- * @returns {Promise<"started" | "paywall" | "refused">}
+ * @returns {Promise<"started" | "exists" | "paywall" | "refused">}
  */
-export const requestGeneration = async (task) => {
+export const requestGeneration = async ({ opensResult, ...task }) => {
     const { episodeId, kind } = task;
-    const { group } = TASKS[kind];
+    const { group, isFree } = TASKS[kind];
     await loadRecords(episodeId);
+    if (opensResult && getEpisode(episodeId)?.groups.includes(group)) return "exists";
     if (!getEpisode(episodeId) || getJob(episodeId)) return "refused";
     if (!useRelayStore.getState().isOnline) return "refused";
 
@@ -132,12 +63,10 @@ export const requestGeneration = async (task) => {
     if (unreadable)
         return explainRefusal(strings.storage.unreadableTitle(strings.groups[unreadable]));
 
-    const work = workOf(episodeId);
+    const work = getWork(episodeId);
     const { request, problem } = prepareRequest(task, work);
     if (problem) return explainRefusal(describeProblem(problem, strings));
-
-    const generationId = generationIdFor(task, work);
-    if (!hasAllowanceFor(generationId)) return "paywall";
+    if (!isFree && !hasAllowance()) return "paywall";
 
     // Consent covers the record as it stood, so a retry asks again only after further edits.
     const question = task.agreedTo === work[group] ? null : questionBefore(task, work);
@@ -146,6 +75,6 @@ export const requestGeneration = async (task) => {
         return requestGeneration({ ...task, agreedTo: getRecord(episodeId, group) });
     }
 
-    runJob(task, request, work, generationId);
+    runJob(task, request, work);
     return "started";
 };

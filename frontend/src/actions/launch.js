@@ -4,12 +4,13 @@ import { verifyEntitlement } from "../context/useBillingStore";
 import { useLaunchStore } from "../context/useLaunchStore";
 import { loadLibrary } from "../context/useLibraryStore";
 import { loadUnsavedForm } from "../context/useNewEpisodeStore";
+import { loadProfile } from "../context/useProfileStore";
 import { loadQuota } from "../context/useQuotaStore";
 import { identifyRelay } from "../context/useRelayStore";
 import { loadSettings } from "../context/useSettingsStore";
 
 export const loadStoredState = () =>
-    Promise.all([loadSettings(), loadLibrary().then(loadUnsavedForm)]);
+    Promise.all([loadSettings(), loadProfile(), loadLibrary().then(loadUnsavedForm)]);
 
 const keepLastKnown = () => {};
 

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { router } from "expo-router";
 import { flushSaves } from "../context/useSaveStore";
 import { useStrings } from "../hooks/useStrings";
-import Breakdown from "./Breakdown";
+import FullScreenMessage from "./FullScreenMessage";
 
 /** Shown after a render error. The way back leads to the Library, away from what broke. */
 const CrashScreen = ({ retry }) => {
@@ -17,7 +17,9 @@ const CrashScreen = ({ retry }) => {
         retry();
     };
 
-    return <Breakdown {...crash} action={{ label: common.toLibrary, onPress: startOver }} />;
+    return (
+        <FullScreenMessage {...crash} action={{ label: common.toLibrary, onPress: startOver }} />
+    );
 };
 
 export default CrashScreen;

@@ -1,13 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import { useEffect } from "react";
 import { ActivityIndicator } from "react-native";
+import { openEpisode } from "../actions/jobs";
 import { COLORS } from "../constants/theme";
-import {
-    loadRecords,
-    selectIsLoaded,
-    selectIsUnreadable,
-    useRecordsStore,
-} from "../context/useRecordsStore";
+import { selectIsLoaded, selectIsUnreadable, useRecordsStore } from "../context/useRecordsStore";
 import { useEpisode } from "../hooks/useEpisode";
 import { useStrings } from "../hooks/useStrings";
 import NotFound from "./NotFound";
@@ -26,7 +22,7 @@ const EpisodeGate = ({ group, view: View }) => {
     const isUnreadable = useRecordsStore(selectIsUnreadable(id, group));
 
     useEffect(() => {
-        loadRecords(id);
+        openEpisode(id);
     }, [id]);
 
     if (!exists) return <NotFound />;

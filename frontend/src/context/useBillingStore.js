@@ -7,7 +7,7 @@ const STORE_TIMEOUT_MS = 15_000;
 /** `testOutcome` commands the test store: succeed, fail or hang. */
 export const useBillingStore = create(() => ({ testOutcome: "succeed" }));
 
-export const commandTestStore = (testOutcome) => useBillingStore.setState({ testOutcome });
+export const commandTestBilling = (testOutcome) => useBillingStore.setState({ testOutcome });
 
 const billing = createBilling(() => useBillingStore.getState().testOutcome);
 

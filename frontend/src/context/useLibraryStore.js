@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { stageOf } from "../rules/stage";
+import { stageOf } from "../rules/records";
 import { readLibrary } from "../services/storage/episodes";
 import { keyOf } from "../services/storage/keys";
 import { queueWrite } from "../services/storage/writeQueue";
@@ -13,10 +13,6 @@ export const useLibraryStore = create(() => ({ episodes: [] }));
 
 export const selectEpisode = (id) => (state) => state.episodes.find((item) => item.id === id);
 export const getEpisode = (id) => selectEpisode(id)(useLibraryStore.getState());
-
-/** The generations that unchecked drafts hold. */
-export const selectHeldIds = ({ episodes }) =>
-    episodes.map(({ heldGeneration }) => heldGeneration).filter(Boolean);
 
 const withGroups = (head, groups) => ({ ...head, groups, stage: stageOf(groups) });
 

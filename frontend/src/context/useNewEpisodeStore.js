@@ -2,7 +2,7 @@ import { isFilled } from "@youliao/contract";
 import { create } from "zustand";
 import { countFilledFields, EMPTY_BACKGROUND } from "../rules/background";
 import { newId } from "../services/ids";
-import { storeNewEpisode } from "../services/storage/episodes";
+import { writeNewEpisode } from "../services/storage/episodes";
 import { keyOf } from "../services/storage/keys";
 import { readAppRecord } from "../services/storage/records";
 import { queueWrite } from "../services/storage/writeQueue";
@@ -31,7 +31,7 @@ export const loadUnsavedForm = async () => {
 export const createEpisode = async ({ id, title, background }) => {
     const createdAt = new Date().toISOString();
     const head = { id, title: title.trim(), createdAt, updatedAt: createdAt, stage: "draft" };
-    if (!(await storeNewEpisode(head, { ...background, episodeId: id }))) return false;
+    if (!(await writeNewEpisode(head, { ...background, episodeId: id }))) return false;
     listEpisode(head, ["background"]);
     keepForm(null);
     return true;

@@ -21,6 +21,3 @@ export const keepEntitlement = ({ entitlement, verifiedAt }) =>
     changeQuota({ entitlement, lastVerified: verifiedAt });
 
 export const resetCount = () => changeQuota({ generationsUsed: 0, countedIds: [] });
-
-/** Has screens work the allowance out again, in case the month has turned. */
-export const recountAllowance = () => useQuotaStore.setState({});

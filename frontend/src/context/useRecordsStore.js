@@ -1,10 +1,10 @@
 import { create } from "zustand";
-import { generationHeldBy } from "../rules/allowance";
-import { GROUPS, keyOf } from "../services/storage/keys";
+import { GROUPS, RECORDS } from "../rules/records";
+import { announceChange } from "../services/redraws";
+import { keyOf } from "../services/storage/keys";
 import { UNREADABLE } from "../services/storage/recordFormat";
-import { readEpisodeRecord } from "../services/storage/records";
-import { flushWrites, queueWrite } from "../services/storage/writeQueue";
-import { announceChange } from "./redraws";
+import { readEpisodeRecords } from "../services/storage/records";
+import { flushWrites, queueInOrder, queueWrite } from "../services/storage/writeQueue";
 import { getEpisode, touchEpisode } from "./useLibraryStore";
 
 /**
@@ -27,35 +27,31 @@ export const getRecord = (episodeId, group) => {
     return data && data !== UNREADABLE ? data : null;
 };
 
-/** The head notes which generation its script holds, so the allowance needs no script read. */
-const noteHeldGeneration = (episodeId) => {
-    const heldGeneration = generationHeldBy(getRecord(episodeId, "script"));
-    if (getEpisode(episodeId).heldGeneration !== heldGeneration) {
-        touchEpisode(episodeId, { heldGeneration });
-    }
+const putInMemory = (episodeId, records) => {
+    useRecordsStore.setState((state) => ({ [episodeId]: { ...state[episodeId], ...records } }));
+    announceChange();
 };
 
-const remember = (episodeId, group, data, options) => {
-    useRecordsStore.setState((state) => ({ [episodeId]: { ...state[episodeId], [group]: data } }));
-    announceChange(options);
-    if (group === "script") noteHeldGeneration(episodeId);
-};
-
-/** Reads the groups that are not in memory yet: all of them unless some are named. */
-export const loadRecords = (episodeId, groups = GROUPS) =>
-    Promise.all(
-        groups.map(async (group) => {
-            const isWanted = () =>
-                getEpisode(episodeId) && inMemory(episodeId, group) === undefined;
-            if (!isWanted()) return;
-            const data = await readEpisodeRecord(group, episodeId);
-            if (isWanted()) remember(episodeId, group, data);
-        }),
+/**
+ * Reads the groups that are not in memory yet: all of them unless some are named. Any that an
+ * earlier release wrote are saved again in today's format.
+ */
+export const loadRecords = async (episodeId, groups = GROUPS) => {
+    const isWanted = (group) => getEpisode(episodeId) && inMemory(episodeId, group) === undefined;
+    if (!groups.some(isWanted)) return;
+    const { records, upgraded } = await readEpisodeRecords(episodeId, groups.filter(isWanted));
+    const loaded = Object.entries(records).filter(([group]) => isWanted(group));
+    if (!loaded.length) return;
+    queueInOrder(
+        upgraded.filter(isWanted).map((group) => [keyOf(group, episodeId), records[group]]),
     );
+    putInMemory(episodeId, Object.fromEntries(loaded));
+};
 
-const put = (episodeId, group, data, options) => {
+const put = (episodeId, group, data) => {
     queueWrite(keyOf(group, episodeId), data);
-    remember(episodeId, group, data, options);
+    putInMemory(episodeId, { [group]: data });
+    if (RECORDS[group].isQuiet) return;
     const { groups } = getEpisode(episodeId);
     const others = groups.filter((name) => name !== group);
     const isSame = groups.includes(group) === (data !== null);
@@ -64,14 +60,14 @@ const put = (episodeId, group, data, options) => {
 
 /**
  * Replaces a loaded group with `change(current)`, to be saved within a second. Null removes it.
- * A deleted episode and an unreadable record are left as they are. `options` can be KEYSTROKE.
+ * A deleted episode and an unreadable record are left as they are.
  *
  * @returns {boolean} Whether the change was made.
  */
-export const changeRecord = (episodeId, group, change, options) => {
+export const changeRecord = (episodeId, group, change) => {
     const current = inMemory(episodeId, group);
     if (!getEpisode(episodeId) || current === undefined || current === UNREADABLE) return false;
-    put(episodeId, group, change(current), options);
+    put(episodeId, group, change(current));
     return true;
 };
 

@@ -1,14 +1,5 @@
 import { router } from "expo-router";
 
-/** The screen on which each record group is worked on. */
-export const GROUP_SCREENS = {
-    background: "background",
-    outline: "outline",
-    script: "script",
-    showNotes: "show-notes",
-    recordings: "studio",
-};
-
 /** Goes back, or to the Library when the app was opened on this screen. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
 

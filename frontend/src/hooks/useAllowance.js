@@ -1,13 +1,12 @@
 import { useShallow } from "zustand/react/shallow";
-import { selectRunningIds, useJobsStore } from "../context/useJobsStore";
-import { selectHeldIds, useLibraryStore } from "../context/useLibraryStore";
+import { selectReservedIds, useJobsStore } from "../context/useJobsStore";
 import { useQuotaStore } from "../context/useQuotaStore";
 import { generationsLeft } from "../rules/allowance";
+import { useToday } from "./useToday";
 
 /** How many generations are left this month: Infinity on the paid tier. */
 export const useAllowance = () => {
     const quota = useQuotaStore();
-    const held = useLibraryStore(useShallow(selectHeldIds));
-    const running = useJobsStore(useShallow(selectRunningIds));
-    return generationsLeft(quota, [...held, ...running], new Date());
+    const reservedIds = useJobsStore(useShallow(selectReservedIds));
+    return generationsLeft(quota, reservedIds, useToday());
 };

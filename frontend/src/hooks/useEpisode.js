@@ -9,8 +9,8 @@ export const useEpisode = (episodeId, pick = whole) =>
     useLibraryStore((state) => pick(selectEpisode(episodeId)(state)));
 
 /**
- * A record group (background, outline, script, showNotes or recordings), null when there is none,
- * or what `pick` takes from it. See `useWatched`.
+ * A record group of rules/records.js, null when there is none, or what `pick` takes from it.
+ * See `useWatched`.
  */
 export const useRecord = (episodeId, group, pick = whole) =>
     useWatched(() => pick(getRecord(episodeId, group)));

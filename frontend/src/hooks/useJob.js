@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { Keyboard } from "react-native";
-import { fileAllAnswers } from "../actions/edits";
 import { requestGeneration } from "../actions/generation";
+import { TASKS } from "../actions/tasks";
 import { setAwaitingPurchase, useJobsStore } from "../context/useJobsStore";
-import { TASKS } from "../rules/tasks";
-import { GROUP_SCREENS, openEpisodeScreen } from "./navigation";
+import { RECORDS } from "../rules/records";
+import { openEpisodeScreen } from "./navigation";
 
 /** What `pick` takes from an episode's running job, or undefined when it has none. */
 export const useJob = (episodeId, pick) =>
@@ -16,19 +16,16 @@ export const useFailure = (episodeId) => useJobsStore(({ failed }) => failed[epi
 export const groupOf = ({ task }) => TASKS[task.kind].group;
 
 /**
- * Asks for a generation, opening the Paywall when none is left. With `opensResult`, a task that
- * starts also leads to the screen where its result will be.
+ * Asks for a generation, opening the Paywall when none is left. With `opensResult` it leads to the
+ * screen of the result, and generates only if there is none yet.
  */
-export const generate = async ({ opensResult, ...task }) => {
+export const generate = async (task) => {
     Keyboard.dismiss();
-    // Answers typed under the old script would otherwise go with it, unused.
-    if (task.kind === "script") fileAllAnswers(task.episodeId);
     const outcome = await requestGeneration(task);
     if (outcome === "paywall") {
-        setAwaitingPurchase({ ...task, opensResult });
+        setAwaitingPurchase(task);
         router.navigate("/paywall");
-    }
-    if (outcome === "started" && opensResult) {
-        openEpisodeScreen(GROUP_SCREENS[groupOf({ task })], task.episodeId);
+    } else if (task.opensResult && outcome !== "refused") {
+        openEpisodeScreen(RECORDS[groupOf({ task })].screen, task.episodeId);
     }
 };

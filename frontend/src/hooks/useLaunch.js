@@ -6,8 +6,8 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 import { launch } from "../actions/launch";
 import { FONTS } from "../constants/theme";
+import { followDay, noticeDay } from "../context/useDayStore";
 import { useLaunchStore } from "../context/useLaunchStore";
-import { recountAllowance } from "../context/useQuotaStore";
 import { followConnection } from "../context/useRelayStore";
 import { flushSaves } from "../context/useSaveStore";
 
@@ -25,11 +25,12 @@ export const useLaunch = () => {
     useEffect(() => {
         launch();
         const subscription = AppState.addEventListener("change", (state) =>
-            state === "active" ? recountAllowance() : flushSaves(),
+            state === "active" ? noticeDay() : flushSaves(),
         );
         return () => subscription.remove();
     }, []);
     useEffect(followConnection, []);
+    useEffect(followDay, []);
 
     return hasFonts || fontError ? status : "loading";
 };

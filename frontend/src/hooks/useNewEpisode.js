@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { explainRefusal } from "../actions/generation";
-import { announceChange, KEYSTROKE } from "../context/redraws";
+import { prepareRequest } from "../actions/tasks";
 import { tell } from "../context/useDialogStore";
 import {
     blankForm,
@@ -10,7 +10,7 @@ import {
     useNewEpisodeStore,
 } from "../context/useNewEpisodeStore";
 import { describeProblem } from "../rules/messages";
-import { prepareRequest } from "../rules/tasks";
+import { announceChange, whileTyping } from "../services/redraws";
 import { episodeRoute } from "./navigation";
 import { generate } from "./useJob";
 import { useStrings } from "./useStrings";
@@ -24,11 +24,11 @@ export const useNewEpisode = () => {
     const [id, setId] = useState(typed.current.id);
     const isSaving = useRef(false);
 
-    const change = (changes, options) => {
+    const change = (changes) => {
         typed.current = { ...typed.current, ...changes };
         setId(typed.current.id);
         keepForm(typed.current);
-        announceChange(options);
+        announceChange();
     };
 
     const save = async () => {
@@ -55,12 +55,12 @@ export const useNewEpisode = () => {
         form: {
             id,
             read: () => typed.current.background,
-            change: (changes, options) =>
-                change({ background: { ...typed.current.background, ...changes } }, options),
+            change: (changes) =>
+                change({ background: { ...typed.current.background, ...changes } }),
         },
         isResumed: id === resumed?.id,
         title: typed.current.title,
-        setTitle: (title) => change({ title }, KEYSTROKE),
+        setTitle: (title) => whileTyping(() => change({ title })),
         clear: () => change(blankForm()),
         save,
         saveAndGenerate,

@@ -4,14 +4,14 @@ import { setAwaitingPurchase, useJobsStore } from "../context/useJobsStore";
 import { useQuotaStore } from "../context/useQuotaStore";
 import { goBack } from "./navigation";
 import { generate } from "./useJob";
-import { useStoreCall } from "./useStoreCall";
+import { useBillingCall } from "./useBillingCall";
 
 /**
  * The Paywall's state. `product` is undefined until the store answers, and null if it sells
  * nothing. Once the host has paid, it returns to where they were and carries on with their task.
  */
 export const usePaywall = () => {
-    const { status, run, retry } = useStoreCall();
+    const { status, run, retry } = useBillingCall();
     const [product, setProduct] = useState();
     const isPaid = useQuotaStore(({ entitlement }) => entitlement === "paid");
 

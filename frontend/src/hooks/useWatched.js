@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from "react";
-import { watchChanges } from "../context/redraws";
+import { watchChanges } from "../services/redraws";
 
 /**
  * What `read` takes from the host's work. The component is drawn again only when that changes. It

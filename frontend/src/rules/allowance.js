@@ -16,19 +16,12 @@ export const freshQuota = (now) => ({
 const usedIn = (quota, now) => (quota.periodStart === periodOf(now) ? quota.generationsUsed : 0);
 
 /**
- * How many generations may still be started. `heldIds` name those under way, which are not counted
- * yet but will be.
+ * How many generations may still be started. `reservedIds` name those of running jobs.
  */
-export const generationsLeft = (quota, heldIds, now) => {
+export const generationsLeft = (quota, reservedIds, now) => {
     if (quota.entitlement === "paid") return Infinity;
-    const held = new Set(heldIds.filter((id) => !quota.countedIds.includes(id)));
-    return Math.max(0, FREE_GENERATIONS - usedIn(quota, now) - held.size);
-};
-
-/** Whether the generation `id` may run. One that is held or counted already needs no new place. */
-export const mayGenerate = (quota, heldIds, id, now) => {
-    const others = heldIds.filter((held) => held !== id);
-    return quota.countedIds.includes(id) || generationsLeft(quota, others, now) > 0;
+    const reserved = new Set(reservedIds.filter((id) => !quota.countedIds.includes(id)));
+    return Math.max(0, FREE_GENERATIONS - usedIn(quota, now) - reserved.size);
 };
 
 /** Counts a generation once, however often it is reported. */
@@ -41,7 +34,3 @@ export const withCounted = (quota, id, now) =>
               generationsUsed: usedIn(quota, now) + (quota.entitlement === "paid" ? 0 : 1),
               countedIds: [...quota.countedIds, id].slice(-REMEMBERED_IDS),
           };
-
-/** The generation that a script holds: its own, until the verdict arrives. */
-export const generationHeldBy = (script) =>
-    script?.blandStatus ? undefined : script?.generationId;

@@ -1,22 +1,61 @@
-import { DEFAULT_MINUTES, formatAnswer, isFilled } from "@youliao/contract";
+import { DEFAULT_MINUTES, isFilled, LIMITS } from "@youliao/contract";
 
-const TEXT_FIELDS = ["audience", "stance", "experience", "avoid", "hostPersona"];
-
-export const EMPTY_BACKGROUND = {
-    ...Object.fromEntries(TEXT_FIELDS.map((name) => [name, ""])),
-    mustCover: [],
-    targetMinutes: DEFAULT_MINUTES,
-    approach: "auto",
+/**
+ * Every field of a background. `kind` decides its stored shape and `max` is its limit.
+ *
+ * - `isCounted`: one of the six that the hub counts.
+ * - `isInProfile`: a new episode starts with the show profile's value.
+ * - `isLocal`: never sent as part of a request's `background`.
+ */
+export const BACKGROUND_FIELDS = {
+    audience: { kind: "text", max: LIMITS.field, isCounted: true, isInProfile: true },
+    stance: { kind: "text", max: LIMITS.field, isCounted: true },
+    experience: { kind: "text", max: LIMITS.field, isCounted: true },
+    mustCover: { kind: "points", max: LIMITS.mustCoverItem, isCounted: true },
+    avoid: { kind: "text", max: LIMITS.field, isCounted: true, isInProfile: true },
+    hostPersona: { kind: "text", max: LIMITS.field, isCounted: true, isInProfile: true },
+    notes: { kind: "notes", max: LIMITS.notes },
+    targetMinutes: { kind: "minutes", isInProfile: true },
+    approach: { kind: "approach", isLocal: true },
+    opening: { kind: "text", max: LIMITS.fixedLine, isInProfile: true },
+    sponsor: { kind: "text", max: LIMITS.fixedLine, isInProfile: true },
+    signOff: { kind: "text", max: LIMITS.fixedLine, isInProfile: true },
+    footer: { kind: "text", max: LIMITS.fixedLine, isInProfile: true, isLocal: true },
 };
 
-export const BACKGROUND_FIELD_COUNT = TEXT_FIELDS.length + 1;
-
-export const countFilledFields = (background) =>
-    TEXT_FIELDS.filter((name) => isFilled(background[name])).length +
-    Number(background.mustCover.some(isFilled));
-
-export const withAnswer = (background, heading, passage) => {
-    const entry = formatAnswer(heading, passage);
-    const earlier = background.experience.trimEnd();
-    return { ...background, experience: earlier ? `${earlier}\n\n${entry}` : entry };
+const KINDS = {
+    text: { empty: "", texts: (text) => [text] },
+    points: { empty: [], texts: (points) => points },
+    notes: { empty: [], texts: (notes) => notes.map(({ text }) => text) },
+    minutes: { empty: DEFAULT_MINUTES, texts: () => [] },
+    approach: { empty: "auto", texts: () => [] },
 };
+
+const kindOf = (name) => KINDS[BACKGROUND_FIELDS[name].kind];
+
+/** The names of the fields that pass `test`, or of all. */
+export const fieldNames = (test = () => true) =>
+    Object.keys(BACKGROUND_FIELDS).filter((name) => test(BACKGROUND_FIELDS[name]));
+
+/** An object with `valueOf(name)` for each of the names. */
+export const byField = (names, valueOf) =>
+    Object.fromEntries(names.map((name) => [name, valueOf(name)]));
+
+export const PROFILE_FIELDS = fieldNames(({ isInProfile }) => isInProfile);
+export const COUNTED_FIELDS = fieldNames(({ isCounted }) => isCounted);
+
+export const EMPTY_BACKGROUND = byField(fieldNames(), (name) => kindOf(name).empty);
+
+/** How many of these fields hold some text. */
+export const countFilledFields = (background, names = fieldNames()) =>
+    names.filter((name) => kindOf(name).texts(background[name]).some(isFilled)).length;
+
+/** The background as the relay takes it, with the answers that have been given. */
+export const backgroundToSend = (background, answers) => ({
+    ...byField(
+        fieldNames(({ isLocal }) => !isLocal),
+        (name) => background[name],
+    ),
+    notes: KINDS.notes.texts(background.notes).filter(isFilled),
+    answers: answers.filter(({ answer }) => isFilled(answer)),
+});

@@ -10,3 +10,7 @@ export const replaceAt = (items, at, value) =>
 /** The item with this id becomes `change(item)`. The others keep their identity. */
 export const changeById = (items, id, change) =>
     items.map((item) => (item.id === id ? change(item) : item));
+
+/** Each item with its index as `order`. Those that have it already keep their identity. */
+export const numbered = (items) =>
+    items.map((item, order) => (item.order === order ? item : { ...item, order }));

@@ -1,17 +1,23 @@
 import { isFilled } from "@youliao/contract";
+import { numbered } from "./lists";
+import { wholeVersions } from "./versions";
 
 export const OPENING_LINES = ["forWhom", "takeaway", "claim"];
 
-const numbered = (sections) =>
-    sections.map((section, order) => (section.order === order ? section : { ...section, order }));
-
-/** The relay's outline as a record. `mode` is the approach that the host chose, if they did. */
-export const outlineFromReply = (reply, mode, newId) => ({
-    ...reply,
-    mode: mode ?? reply.mode,
-    modeSource: mode ? "user" : "auto",
-    sections: numbered(reply.sections.map((section) => ({ id: newId(), ...section }))),
-});
+/** The relay's outline as a version. `mode` is the approach that the host chose, if they did. */
+export const outlineFromReply = ({ questions = [], ...reply }, mode, newId) => {
+    const sections = numbered(reply.sections.map((section) => ({ id: newId(), ...section })));
+    return {
+        ...reply,
+        mode: mode ?? reply.mode,
+        modeSource: mode ? "user" : "auto",
+        sections,
+        questions: questions.map(({ question, sectionIndex }) => ({
+            question,
+            sectionId: sections[sectionIndex]?.id,
+        })),
+    };
+};
 
 export const editedOutline = (outline, changes) => ({
     ...outline,
@@ -20,17 +26,25 @@ export const editedOutline = (outline, changes) => ({
     isEdited: true,
 });
 
-/** What an outline says, without its ids, history or empty points. */
-export const outlineContent = ({ mode, modeReason, forWhom, takeaway, claim, sections }) => ({
-    mode,
-    modeReason,
-    forWhom,
-    takeaway,
-    claim,
-    sections: sections.map(({ heading, points }) => ({ heading, points: points.filter(isFilled) })),
+/** What an outline says, without its ids, questions, history or empty points. */
+export const outlineContent = (outline) => ({
+    mode: outline.mode,
+    modeReason: outline.modeReason,
+    forWhom: outline.forWhom,
+    takeaway: outline.takeaway,
+    claim: outline.claim,
+    thread: outline.thread,
+    sections: outline.sections.map(({ heading, minutes, points }) => ({
+        heading,
+        minutes,
+        points: points.filter(isFilled),
+    })),
 });
+
+const textOf = (outline) => JSON.stringify(outlineContent(outline));
+
+export const outlineVersions = wholeVersions(textOf);
 
 /** Whether `outline` now differs from the one that a script was written from. */
 export const hasOutlineChanged = (outline, writtenFrom) =>
-    Boolean(outline && writtenFrom) &&
-    JSON.stringify(outlineContent(outline)) !== JSON.stringify(outlineContent(writtenFrom));
+    Boolean(outline && writtenFrom) && textOf(outline) !== textOf(writtenFrom);

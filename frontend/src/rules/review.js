@@ -1,7 +1,8 @@
 import { findPlaceholders } from "@youliao/contract";
 
-/** A passage stands until its quote is edited away. One with no quote is about something missing. */
-export const isStanding = (section, passage) => section.body.includes(passage.quote);
+/** An open passage stands until its quote is edited away. With no quote, something is missing. */
+export const isStanding = (section, passage) =>
+    passage.state === "open" && section.body.includes(passage.quote);
 
 export const standingPassages = (section) =>
     section.passages.filter((passage) => isStanding(section, passage));
@@ -32,14 +33,15 @@ export const looseEnds = (section) =>
             text,
             start,
         })),
-        ...[...new Set(section.notes.map(({ quote }) => quote))]
+        ...[...new Set(section.unsourcedNumbers)]
+            .filter((text) => !section.confirmedNumbers.includes(text))
             .map((text) => ({ kind: "number", text, start: findNumber(section, text) }))
             .filter(({ start }) => start >= 0),
     ].sort((a, b) => a.start - b.start);
 
-export const withoutNote = (section, quote) => ({
+export const withNumberConfirmed = (section, quote) => ({
     ...section,
-    notes: section.notes.filter((note) => note.quote !== quote),
+    confirmedNumbers: [...section.confirmedNumbers, quote],
 });
 
 /**

@@ -1,5 +1,7 @@
+import { AppState } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 import "./mocks/audio/setup";
+import { bugs } from "./mocks/bugs";
 import { disk } from "./mocks/disk";
 import { wipeMemory } from "./mocks/memory";
 import { network } from "./mocks/network";
@@ -13,6 +15,7 @@ jest.mock("zustand", () => ({
 }));
 jest.mock("@react-native-async-storage/async-storage", () => require("./mocks/disk").asyncStorage);
 jest.mock("@react-native-community/netinfo", () => require("./mocks/network").netInfo);
+jest.mock("../services/bugs", () => require("./mocks/bugs"));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock("expo-font", () => ({
@@ -28,4 +31,9 @@ beforeEach(() => {
     disk.revive();
     network.isConnected = true;
     relay.reset();
+    AppState.currentState = "active";
+});
+
+afterEach(() => {
+    if (bugs.length) throw bugs.splice(0)[0];
 });

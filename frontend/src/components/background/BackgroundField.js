@@ -1,13 +1,15 @@
-import { LIMITS } from "@youliao/contract";
-import { KEYSTROKE } from "../../context/redraws";
+import { useField } from "../../hooks/useField";
 import { useStrings } from "../../hooks/useStrings";
-import { useWatched } from "../../hooks/useWatched";
+import { BACKGROUND_FIELDS } from "../../rules/background";
 import TextField from "../ui/TextField";
 
 /** One of the background's text fields, by its `name` in the record. */
 const BackgroundField = ({ form, name, look }) => {
     const { label, hint, example } = useStrings().background[name];
-    const value = useWatched(() => form.read()[name]);
+    const field = useField(
+        () => form.read()[name],
+        (text) => form.change({ [name]: text }),
+    );
     return (
         <TextField
             label={label}
@@ -15,9 +17,8 @@ const BackgroundField = ({ form, name, look }) => {
             placeholder={example}
             multiline
             look={look}
-            value={value}
-            max={LIMITS.field}
-            onChangeText={(text) => form.change({ [name]: text }, KEYSTROKE)}
+            max={BACKGROUND_FIELDS[name].max}
+            {...field}
         />
     );
 };

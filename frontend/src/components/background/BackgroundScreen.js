@@ -35,7 +35,7 @@ const BackgroundScreen = ({
 
     const footer = (
         <GenerateButton
-            task={{ episodeId: form.id }}
+            task={{ episodeId: form.id, kind: "outline", opensResult: true }}
             label={outline.generate}
             onPress={withTitle(onGenerate)}
             beside={

@@ -1,7 +1,7 @@
 import { LIMITS } from "@youliao/contract";
 import { useRef, useState } from "react";
 import { View } from "react-native";
-import { KEYSTROKE } from "../../context/redraws";
+import { useField } from "../../hooks/useField";
 import { useStrings } from "../../hooks/useStrings";
 import { useWatched } from "../../hooks/useWatched";
 import { moveItem, removeAt, replaceAt } from "../../rules/lists";
@@ -9,6 +9,16 @@ import Button from "../ui/Button";
 import Heading from "../ui/Heading";
 import ReorderList from "../ui/ReorderList";
 import TextField from "../ui/TextField";
+
+const PointField = ({ form, index, ...props }) => (
+    <TextField
+        {...props}
+        {...useField(
+            () => form.read().mustCover[index],
+            (typed) => form.change({ mustCover: replaceAt(form.read().mustCover, index, typed) }),
+        )}
+    />
+);
 
 const MustCoverList = ({ form }) => {
     const { label, hint, item, add, full, example } = useStrings().background.mustCover;
@@ -18,8 +28,7 @@ const MustCoverList = ({ form }) => {
     const added = useRef(0);
     const isFull = points.length >= LIMITS.mustCoverItems;
 
-    const changePoints = (change, options) =>
-        form.change({ mustCover: change(form.read().mustCover) }, options);
+    const changePoints = (change) => form.change({ mustCover: change(form.read().mustCover) });
 
     const rearrange = (change) => {
         setIds(change(ids));
@@ -32,17 +41,17 @@ const MustCoverList = ({ form }) => {
         changePoints((all) => [...all, ""]);
     };
 
-    const renderBody = ({ id, text }, index) => (
-        <TextField
+    const renderBody = ({ id }, index) => (
+        <PointField
+            form={form}
+            index={index}
             label={item(index + 1)}
             isLabelHidden
             look="line"
             multiline
             autoFocus={id === `added-${added.current}`}
             placeholder={example}
-            value={text}
             max={LIMITS.mustCoverItem}
-            onChangeText={(typed) => changePoints((all) => replaceAt(all, index, typed), KEYSTROKE)}
         />
     );
 

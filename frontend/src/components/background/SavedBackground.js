@@ -1,7 +1,7 @@
 import { isFilled } from "@youliao/contract";
 import { router } from "expo-router";
 import { useState } from "react";
-import { savedForm } from "../../actions/savedForm";
+import { savedForm } from "../../actions/backgroundEdits";
 import { getEpisode, touchEpisode } from "../../context/useLibraryStore";
 import { episodeRoute } from "../../hooks/navigation";
 import { useEpisode } from "../../hooks/useEpisode";

@@ -1,19 +1,37 @@
 import { View } from "react-native";
+import { TASKS } from "../../actions/tasks";
 import { useRelayStore } from "../../context/useRelayStore";
+import { useEpisode } from "../../hooks/useEpisode";
 import { generate, useJob } from "../../hooks/useJob";
+import { useStrings } from "../../hooks/useStrings";
 import Button from "../ui/Button";
 import AllowanceHint from "./AllowanceHint";
 
 /**
  * Asks for `task`, or runs `onPress` where there is something to do first. It is off while the
- * phone is offline or the episode has a job running. `isFree` hides the allowance from a task that
- * takes none of it, and `beside` is another button for the same row.
+ * phone is offline or the episode has a job running. For a task with `opensResult` whose result
+ * exists, it only opens that. `hidesAllowance` is for a screen that shows the allowance elsewhere,
+ * and `beside` is another button for the same row.
  */
-const GenerateButton = ({ task, onPress = () => generate(task), isFree, beside, ...props }) => {
+const GenerateButton = ({
+    task,
+    onPress = () => generate(task),
+    hidesAllowance,
+    beside,
+    ...props
+}) => {
+    const { groups, work } = useStrings();
+    const { group, isFree } = TASKS[task.kind];
     const isOnline = useRelayStore((state) => state.isOnline);
     const isBusy = useJob(task.episodeId, Boolean) ?? false;
-    const hasHint = !isFree || !isOnline;
-    const button = { icon: "sparkles", disabled: !isOnline || isBusy, onPress, ...props };
+    const onlyOpens = useEpisode(
+        task.episodeId,
+        (episode) => task.opensResult && episode?.groups.includes(group),
+    );
+    const hasHint = !onlyOpens && !hidesAllowance && (!isFree || !isOnline);
+    const button = onlyOpens
+        ? { ...props, icon: "arrow-forward", label: work.open(groups[group]), onPress }
+        : { icon: "sparkles", disabled: !isOnline || isBusy, onPress, ...props };
 
     if (props.variant === "compact") {
         return (

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { setFailure } from "../../context/useJobsStore";
+import { dismissFailure } from "../../actions/jobs";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useStrings } from "../../hooks/useStrings";
 import { describeFailure } from "../../rules/messages";
@@ -11,15 +11,16 @@ import GenerateButton from "./GenerateButton";
 const JobFailure = ({ failure: { task, code } }) => {
     const strings = useStrings();
     const { common, generation } = strings;
-    useAnnouncement(generation.failed);
+    const title = code === "interrupted" ? generation.interrupted : generation.failed;
+    useAnnouncement(title);
 
-    const dismiss = () => setFailure(task.episodeId, null);
+    const dismiss = () => dismissFailure(task.episodeId);
 
     return (
         <View className="gap-2">
             <View role="alert">
                 <AppText variant="strong" tone="danger">
-                    {generation.failed}
+                    {title}
                 </AppText>
                 <AppText variant="caption" tone="soft">
                     {describeFailure(code, strings)}
@@ -29,7 +30,6 @@ const JobFailure = ({ failure: { task, code } }) => {
                 task={task}
                 label={common.retry}
                 icon="refresh"
-                isFree={task.kind === "check"}
                 beside={<Button variant="secondary" label={common.close} onPress={dismiss} />}
             />
         </View>

@@ -1,21 +1,20 @@
 import { countSpoken, CHARS_PER_MINUTE } from "@youliao/contract";
 import { useEffect, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
+import { cancelJob } from "../../actions/jobs";
 import { COLORS } from "../../constants/theme";
-import { getBackground } from "../../actions/edits";
-import { cancelJob } from "../../context/useJobsStore";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
-import { useWatched } from "../../hooks/useWatched";
 import { formatClock } from "../../rules/formatting";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Icon from "../ui/Icon";
 
 /** A script's steps, and how full the bar is when each begins. */
-const STEP_STARTS = { script: 0.04, check: 0.6, rewrite: 0.75, recheck: 0.9 };
+const STEP_STARTS = { write: 0.04, check: 0.6, rewrite: 0.75, recheck: 0.9 };
 const STEPS = Object.keys(STEP_STARTS);
+const CHECK_STEPS = STEPS.slice(1);
 
 const STEP_LOOKS = {
     done: { icon: "checkmark-circle", tone: "success" },
@@ -36,11 +35,10 @@ const Elapsed = ({ since }) => {
     );
 };
 
-const ScriptSteps = ({ episodeId, step, liveText }) => {
+const ScriptSteps = ({ job: { step, request, liveText } }) => {
     const { generation } = useStrings();
-    const minutes = useWatched(() => getBackground(episodeId).targetMinutes);
-    const target = minutes * CHARS_PER_MINUTE;
-    const written = step === "script" ? countSpoken(Object.values(liveText).join("")) : 0;
+    const target = request.background.targetMinutes * CHARS_PER_MINUTE;
+    const written = step === "write" ? countSpoken(Object.values(liveText).join("")) : 0;
     const percent = Math.round(100 * (STEP_STARTS[step] + 0.5 * Math.min(1, written / target)));
     const at = STEPS.indexOf(step);
 
@@ -82,11 +80,15 @@ const JobProgress = ({ episodeId }) => {
     useAnnouncement(doing);
     if (!job) return null;
 
+    // A check that is only a check has one step. One that finishes a script shows them all.
+    const isDrafting = STEPS.includes(job.step) && job.generationId && !job.task.sectionId;
+    const stopLabel = job.step === "lineEdits" ? generation.stop : generation.skipCheck;
+    const keepsText =
+        job.step === "lineEdits" || (job.generationId && CHECK_STEPS.includes(job.step));
+
     return (
         <View className="gap-2">
-            {STEPS.includes(job.step) && (
-                <ScriptSteps episodeId={episodeId} step={job.step} liveText={job.liveText} />
-            )}
+            {isDrafting && <ScriptSteps job={job} />}
             <View className="flex-row items-center gap-3">
                 <ActivityIndicator color={COLORS.generation} aria-hidden />
                 <View className="flex-1">
@@ -97,7 +99,7 @@ const JobProgress = ({ episodeId }) => {
                 </View>
                 <Button
                     variant="compact"
-                    label={common.cancel}
+                    label={keepsText ? stopLabel : common.cancel}
                     onPress={() => cancelJob(episodeId)}
                 />
             </View>

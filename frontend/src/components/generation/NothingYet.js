@@ -1,9 +1,9 @@
 import { router } from "expo-router";
-import { episodeRoute, GROUP_SCREENS } from "../../hooks/navigation";
+import { episodeRoute } from "../../hooks/navigation";
 import { useRecord } from "../../hooks/useEpisode";
 import { groupOf, useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
-import { GROUP_ICONS } from "../groupIcons";
+import { RECORDS } from "../../rules/records";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import GenerateButton from "./GenerateButton";
@@ -21,14 +21,14 @@ const NothingYet = ({ episodeId, group, source }) => {
     ) : (
         <Button
             label={strings.work.startWith(strings.groups[source])}
-            onPress={() => router.replace(episodeRoute(GROUP_SCREENS[source], episodeId))}
+            onPress={() => router.replace(episodeRoute(RECORDS[source].screen, episodeId))}
         />
     );
 
     return (
         <WorkScreen episodeId={episodeId} group={group} footer={footer}>
             <EmptyState
-                icon={isRunning ? "sparkles" : GROUP_ICONS[group]}
+                icon={isRunning ? "sparkles" : RECORDS[group].icon}
                 tone={isRunning ? "generation" : "danger"}
                 title={isRunning ? workingTitle : emptyTitle}
                 message={isRunning ? strings.generation.mayLeave : emptyMessage}

@@ -1,12 +1,11 @@
+import { deleteWork } from "../../actions/deletion";
 import { askToDelete } from "../../context/useDialogStore";
-import { deleteWork, restorePrevious } from "../../actions/edits";
 import { useRecord } from "../../hooks/useEpisode";
 import { groupOf, useFailure, useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
-import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
-import Notice from "../ui/Notice";
 import Screen from "../ui/Screen";
+import HistoryButton from "./HistoryButton";
 import JobFailure from "./JobFailure";
 import JobProgress from "./JobProgress";
 
@@ -17,12 +16,9 @@ import JobProgress from "./JobProgress";
 const WorkScreen = ({ episodeId, group, actions, footer, children }) => {
     const { groups, work } = useStrings();
     const exists = useRecord(episodeId, group, Boolean);
-    const hasPrevious = useRecord(episodeId, group, (data) => Boolean(data?.previous));
-    const hasNewer = useRecord(episodeId, group, (data) => data?.hasNewerVersion);
     const isRunning = useJob(episodeId, groupOf) === group;
     const failure = useFailure(episodeId);
     const name = groups[group];
-    const restore = () => restorePrevious(episodeId, group);
 
     const remove = async () => {
         if (await askToDelete(work.deleteTitle(name), work.deleteMessage)) {
@@ -53,16 +49,8 @@ const WorkScreen = ({ episodeId, group, actions, footer, children }) => {
                 )
             }
         >
-            {isAtRest && hasNewer && (
-                <Notice
-                    message={work.newerVersion}
-                    action={{ label: work.useNewer, onPress: restore }}
-                />
-            )}
             {children}
-            {isAtRest && hasPrevious && !hasNewer && (
-                <Button variant="quiet" icon="arrow-undo" label={work.restore} onPress={restore} />
-            )}
+            {isAtRest && <HistoryButton episodeId={episodeId} group={group} />}
         </Screen>
     );
 };

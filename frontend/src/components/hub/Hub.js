@@ -4,10 +4,11 @@ import { confirmEpisodeDeletion, deleteEpisode } from "../../actions/deletion";
 import { useEpisode } from "../../hooks/useEpisode";
 import { useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
+import { useToday } from "../../hooks/useToday";
 import { formatMoment } from "../../rules/formatting";
+import { kindsWith } from "../../rules/records";
 import GenerateButton from "../generation/GenerateButton";
 import JobProgress from "../generation/JobProgress";
-import { GROUP_ICONS } from "../groupIcons";
 import OpenStudioButton from "../OpenStudioButton";
 import StageBadge from "../StageBadge";
 import AppText from "../ui/AppText";
@@ -34,6 +35,7 @@ const Hub = ({ episodeId }) => {
     const strings = useStrings();
     const { hub } = strings;
     const episode = useEpisode(episodeId);
+    const now = useToday();
     if (!episode) return null;
 
     const remove = async () => {
@@ -58,13 +60,13 @@ const Hub = ({ episodeId }) => {
                     <View className="flex-row flex-wrap items-center gap-2">
                         <StageBadge stage={episode.stage} />
                         <AppText variant="caption" tone="muted">
-                            {formatMoment(episode.updatedAt, strings)}
+                            {formatMoment(episode.updatedAt, strings, now)}
                         </AppText>
                     </View>
                 </View>
             )}
             <View className="gap-2">
-                {Object.keys(GROUP_ICONS).map((group) => (
+                {kindsWith("screen").map((group) => (
                     <HubRow key={group} episodeId={episodeId} group={group} />
                 ))}
             </View>

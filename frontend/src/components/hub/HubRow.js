@@ -1,24 +1,24 @@
 import { selectIsUnreadable, useRecordsStore } from "../../context/useRecordsStore";
-import { GROUP_SCREENS, openEpisodeScreen } from "../../hooks/navigation";
+import { openEpisodeScreen } from "../../hooks/navigation";
 import { useRecord } from "../../hooks/useEpisode";
 import { groupOf, useFailure, useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
-import { BACKGROUND_FIELD_COUNT, countFilledFields } from "../../rules/background";
+import { COUNTED_FIELDS, countFilledFields } from "../../rules/background";
 import { formatClock } from "../../rules/formatting";
-import { GROUP_ICONS } from "../groupIcons";
+import { RECORDS } from "../../rules/records";
+import { verdictOf } from "../../rules/verdict";
 import AppText from "../ui/AppText";
 import ListCard from "../ui/ListCard";
 
-// None of these changes with a keystroke in the script, which the hub lies behind.
 const SUMMARIES = {
     background: (background, { hub }) => {
-        const filled = countFilledFields(background);
-        return filled > 0 && hub.fields(filled, BACKGROUND_FIELD_COUNT);
+        const filled = countFilledFields(background, COUNTED_FIELDS);
+        return filled > 0 && hub.fields(filled, COUNTED_FIELDS.length);
     },
     outline: ({ mode, sections }, { hub, modes }) =>
         `${modes[mode]} · ${hub.sections(sections.length)}`,
-    script: ({ sections, blandStatus = "unchecked" }, { hub, verdicts }) =>
-        `${hub.sections(sections.length)} · ${verdicts[blandStatus]}`,
+    script: (script, { hub, verdicts }) =>
+        `${hub.sections(script.sections.length)} · ${verdicts[verdictOf(script)]}`,
     showNotes: (_notes, { hub }) => hub.written,
     recordings: (takes, { hub }) => {
         const total = takes.reduce((sum, { durationMs }) => sum + durationMs, 0);
@@ -45,11 +45,11 @@ const HubRow = ({ episodeId, group }) => {
 
     return (
         <ListCard
-            icon={GROUP_ICONS[group]}
+            icon={RECORDS[group].icon}
             tone={summary ? "danger" : "muted"}
             title={groups[group]}
             label={groups[group] + common.comma + status}
-            onPress={() => openEpisodeScreen(GROUP_SCREENS[group], episodeId)}
+            onPress={() => openEpisodeScreen(RECORDS[group].screen, episodeId)}
         >
             <AppText variant="caption" tone={tone}>
                 {status}

@@ -1,8 +1,8 @@
 import { isFilled, LIMITS } from "@youliao/contract";
 import { View } from "react-native";
-import { editOutline } from "../../actions/edits";
-import { KEYSTROKE } from "../../context/redraws";
-import { useRecord } from "../../hooks/useEpisode";
+import { editOutline } from "../../actions/outlineEdits";
+import { getRecord } from "../../context/useRecordsStore";
+import { useField } from "../../hooks/useField";
 import { useStrings } from "../../hooks/useStrings";
 import AppText from "../ui/AppText";
 import TextField from "../ui/TextField";
@@ -10,7 +10,10 @@ import TextField from "../ui/TextField";
 /** One of the three lines that every outline opens with. */
 const OpeningLine = ({ episodeId, name }) => {
     const { common, outline: text } = useStrings();
-    const line = useRecord(episodeId, "outline", (outline) => outline?.[name] ?? "");
+    const field = useField(
+        () => getRecord(episodeId, "outline")?.[name],
+        (typed) => editOutline(episodeId, () => ({ [name]: typed })),
+    );
     return (
         <View>
             <AppText variant="label" tone="danger">
@@ -21,12 +24,9 @@ const OpeningLine = ({ episodeId, name }) => {
                 isLabelHidden
                 look="line"
                 multiline
-                value={line}
+                {...field}
                 max={LIMITS.outlineLine}
-                error={isFilled(line) ? undefined : common.required}
-                onChangeText={(typed) =>
-                    editOutline(episodeId, () => ({ [name]: typed }), KEYSTROKE)
-                }
+                error={isFilled(field.value) ? undefined : common.required}
             />
         </View>
     );

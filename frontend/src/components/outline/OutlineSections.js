@@ -1,7 +1,7 @@
 import { isFilled, LIMITS } from "@youliao/contract";
 import { View } from "react-native";
 import { askToDelete } from "../../context/useDialogStore";
-import { addOutlineSection, editOutlineSections } from "../../actions/edits";
+import { addOutlineSection, editOutlineSections } from "../../actions/outlineEdits";
 import { getRecord } from "../../context/useRecordsStore";
 import { useSectionIds } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";

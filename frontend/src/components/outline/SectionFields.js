@@ -1,14 +1,18 @@
 import { LIMITS } from "@youliao/contract";
 import { memo, useState } from "react";
 import { View } from "react-native";
-import { editOutlineSection } from "../../actions/edits";
-import { KEYSTROKE } from "../../context/redraws";
+import { editOutlineSection } from "../../actions/outlineEdits";
+import { getRecord } from "../../context/useRecordsStore";
+import { useField } from "../../hooks/useField";
 import { useSection } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";
 import { removeAt, replaceAt } from "../../rules/lists";
+import { findSection } from "../../rules/script";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import TextField from "../ui/TextField";
+
+const Field = ({ read, write, ...props }) => <TextField {...props} {...useField(read, write)} />;
 
 /** The heading and points of one section of the outline. */
 const SectionFields = ({ episodeId, sectionId, position }) => {
@@ -17,10 +21,10 @@ const SectionFields = ({ episodeId, sectionId, position }) => {
     const [addedAt, setAddedAt] = useState(null);
     if (!section) return null;
 
-    const { heading, points } = section;
-    const change = (edit, options) => editOutlineSection(episodeId, sectionId, edit, options);
-    const changePoints = (edit, options) =>
-        change((now) => ({ points: edit(now.points) }), options);
+    const { points } = section;
+    const current = () => findSection(getRecord(episodeId, "outline"), sectionId);
+    const change = (edit) => editOutlineSection(episodeId, sectionId, edit);
+    const changePoints = (edit) => change((now) => ({ points: edit(now.points) }));
 
     const addPoint = () => {
         setAddedAt(points.length);
@@ -29,32 +33,30 @@ const SectionFields = ({ episodeId, sectionId, position }) => {
 
     return (
         <View className="gap-1">
-            <TextField
+            <Field
                 label={text.heading(position)}
                 isLabelHidden
                 look="heading"
                 multiline
                 placeholder={text.headingExample}
-                value={heading}
+                read={() => current()?.heading}
                 max={LIMITS.heading}
-                onChangeText={(typed) => change(() => ({ heading: typed }), KEYSTROKE)}
+                write={(typed) => change(() => ({ heading: typed }))}
             />
             {points.map((point, index) => (
                 <View key={index} className="-mr-3 flex-row">
                     <View className="mr-3 mt-5 h-1.5 w-1.5 rounded-full bg-danger" />
                     <View className="flex-1">
-                        <TextField
+                        <Field
                             label={text.point(position, index + 1)}
                             isLabelHidden
                             look="bare"
                             multiline
                             autoFocus={index === addedAt && !point}
                             placeholder={text.pointExample}
-                            value={point}
+                            read={() => current()?.points[index]}
                             max={LIMITS.point}
-                            onChangeText={(typed) =>
-                                changePoints((all) => replaceAt(all, index, typed), KEYSTROKE)
-                            }
+                            write={(typed) => changePoints((all) => replaceAt(all, index, typed))}
                         />
                     </View>
                     <IconButton

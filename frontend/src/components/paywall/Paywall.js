@@ -3,13 +3,13 @@ import { useAllowance } from "../../hooks/useAllowance";
 import { usePaywall } from "../../hooks/usePaywall";
 import { useStrings } from "../../hooks/useStrings";
 import { FREE_GENERATIONS } from "../../rules/allowance";
-import StoreOutcome from "../StoreOutcome";
+import BillingOutcome from "../BillingOutcome";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 import Notice from "../ui/Notice";
 import Screen from "../ui/Screen";
-import TestStore from "./TestStore";
+import TestBilling from "./TestBilling";
 
 const Paywall = () => {
     const { paywall } = useStrings();
@@ -19,7 +19,7 @@ const Paywall = () => {
 
     const footer = (
         <>
-            <StoreOutcome status={status} onRetry={retry} />
+            <BillingOutcome status={status} onRetry={retry} />
             {product === null && <Notice message={paywall.unavailable} />}
             {product ? (
                 <AppText variant="caption" tone="soft" className="text-center">
@@ -39,7 +39,7 @@ const Paywall = () => {
                 title={paywall.benefit}
                 message={(left === 0 ? paywall.usedUp : paywall.freeTier)(FREE_GENERATIONS)}
             />
-            {!IS_RELEASE && <TestStore />}
+            {!IS_RELEASE && <TestBilling />}
         </Screen>
     );
 };

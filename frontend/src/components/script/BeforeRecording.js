@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Pressable, View } from "react-native";
-import { confirmNumber } from "../../actions/edits";
+import { confirmNumber } from "../../actions/scriptEdits";
 import { getRecord } from "../../context/useRecordsStore";
 import { useRecord } from "../../hooks/useEpisode";
 import { useStrings } from "../../hooks/useStrings";

@@ -7,7 +7,7 @@ import NothingYet from "../generation/NothingYet";
 import WorkScreen from "../generation/WorkScreen";
 import OpenStudioButton from "../OpenStudioButton";
 import Button from "../ui/Button";
-import Desk from "./Desk";
+import ScriptEditor from "./ScriptEditor";
 import LiveDraft from "./LiveDraft";
 
 const CopyScript = ({ episodeId }) => (
@@ -16,7 +16,7 @@ const CopyScript = ({ episodeId }) => (
 
 const Script = ({ episodeId }) => {
     const exists = useRecord(episodeId, "script", Boolean);
-    const isWriting = useJob(episodeId, ({ step }) => step === "script");
+    const isWriting = useJob(episodeId, ({ step }) => step === "write");
     if (!exists && !isWriting) {
         return <NothingYet episodeId={episodeId} group="script" source="outline" />;
     }
@@ -28,7 +28,11 @@ const Script = ({ episodeId }) => {
             actions={<CopyScript episodeId={episodeId} />}
             footer={<OpenStudioButton episodeId={episodeId} />}
         >
-            {isWriting ? <LiveDraft episodeId={episodeId} /> : <Desk episodeId={episodeId} />}
+            {isWriting ? (
+                <LiveDraft episodeId={episodeId} />
+            ) : (
+                <ScriptEditor episodeId={episodeId} />
+            )}
         </WorkScreen>
     );
 };

@@ -8,6 +8,7 @@ import { formatCount, formatMinutes } from "../../rules/formatting";
 import { hasOutlineChanged } from "../../rules/outline";
 import { standingPassages } from "../../rules/review";
 import { totalCount } from "../../rules/script";
+import { verdictOf } from "../../rules/verdict";
 import GenerateButton from "../generation/GenerateButton";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
@@ -29,9 +30,8 @@ const Length = ({ episodeId }) => {
 };
 
 const pickVerdict = (script) => ({
-    verdict: script?.blandStatus,
+    verdict: script && verdictOf(script),
     attempts: script?.attempts,
-    isStale: script?.isVerdictStale,
     writtenFrom: script?.outline,
     passageCount: script?.sections.flatMap(standingPassages).length,
 });
@@ -39,14 +39,17 @@ const pickVerdict = (script) => ({
 /** The script's length and verdict, and what to do about the verdict. */
 const ScriptSummary = ({ episodeId, onOpenPassages }) => {
     const { generation, review, script: text, verdicts } = useStrings();
-    const { verdict, attempts, isStale, writtenFrom, passageCount } = useRecord(
+    const { verdict, attempts, writtenFrom, passageCount } = useRecord(
         episodeId,
         "script",
         useShallow(pickVerdict),
     );
     const outline = useRecord(episodeId, "outline");
     const isChecking = useJob(episodeId, ({ task }) => ["script", "check"].includes(task.kind));
-    const status = verdict ?? (isChecking ? "checking" : "unchecked");
+    const status =
+        isChecking && ["unchecked", "stale"].includes(verdict)
+            ? "checking"
+            : (verdict ?? "unchecked");
     const explanation = status === "failed" && attempts === 1 ? "failedUnrewritten" : status;
     useAnnouncement(verdicts[verdict]);
 
@@ -64,11 +67,6 @@ const ScriptSummary = ({ episodeId, onOpenPassages }) => {
                     {review.explanations[explanation]}
                     {passageCount ? review.passagesLeft(passageCount) : ""}
                 </AppText>
-                {isStale && (
-                    <AppText variant="caption" tone="warning">
-                        {review.stale}
-                    </AppText>
-                )}
                 {status === "failed" && (
                     <GenerateButton
                         variant="compact"
@@ -76,13 +74,12 @@ const ScriptSummary = ({ episodeId, onOpenPassages }) => {
                         label={generation.regenerate}
                     />
                 )}
-                {status === "unchecked" && (
+                {["unchecked", "stale"].includes(status) && (
                     <GenerateButton
                         variant="compact"
                         icon="search"
-                        isFree
                         task={{ episodeId, kind: "check" }}
-                        label={review.finishCheck}
+                        label={status === "stale" ? review.checkAgain : review.finishCheck}
                     />
                 )}
             </Card>

@@ -6,20 +6,15 @@ import { useSection } from "../../hooks/useSections";
 import { findSection } from "../../rules/script";
 import Card from "../ui/Card";
 import { usePage } from "../ui/ScrollingPage";
+import RewriteChoice from "./RewriteChoice";
 import SectionEditor from "./SectionEditor";
 import SectionHeader from "./SectionHeader";
 import SectionReview from "./SectionReview";
 
-/** The text that a job is writing for a section, or undefined if it is not writing that one. */
-const liveTextFor = ({ task, step, liveText }, section) => {
-    if (task.sectionId === section?.id) return liveText[section?.order] ?? "";
-    return step === "script" || section?.isEdited ? undefined : liveText[section?.order];
-};
-
-/** One section at the desk. It enters `{select, openPassages}` in `handles` under its id. */
+/** One section of the script. It enters `{select, openPassages}` in `handles` under its id. */
 const SectionCard = ({ episodeId, sectionId, handles }) => {
     const section = useSection(episodeId, "script", sectionId);
-    const liveText = useJob(episodeId, (job) => liveTextFor(job, section));
+    const liveText = useJob(episodeId, (job) => job.liveText[sectionId]);
     const isRegenerating = useJob(episodeId, ({ task }) => task.sectionId === sectionId);
     const page = usePage();
     const card = useRef(null);
@@ -68,6 +63,7 @@ const SectionCard = ({ episodeId, sectionId, handles }) => {
                 sectionId={sectionId}
                 liveText={liveText}
             />
+            <RewriteChoice episodeId={episodeId} sectionId={sectionId} />
             <SectionReview
                 ref={review}
                 episodeId={episodeId}

@@ -1,9 +1,12 @@
 import { useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
-import { typeInSection } from "../../actions/edits";
+import { typeInSection } from "../../actions/scriptEdits";
+import { getRecord } from "../../context/useRecordsStore";
+import { useField } from "../../hooks/useField";
 import { useSection } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";
 import { looseEnds, standingPassages } from "../../rules/review";
+import { findSection } from "../../rules/script";
 import PlainInput from "../ui/PlainInput";
 import { usePage } from "../ui/ScrollingPage";
 import LiveText from "./LiveText";
@@ -19,6 +22,10 @@ const hasMarks = (section) => looseEnds(section).length + standingPassages(secti
 const SectionEditor = ({ episodeId, sectionId, liveText, ref }) => {
     const { script } = useStrings();
     const section = useSection(episodeId, "script", sectionId);
+    const field = useField(
+        () => findSection(getRecord(episodeId, "script"), sectionId)?.body,
+        (body) => typeInSection(episodeId, sectionId, body),
+    );
     const page = usePage();
     const frame = useRef(null);
     const input = useRef(null);
@@ -26,9 +33,9 @@ const SectionEditor = ({ episodeId, sectionId, liveText, ref }) => {
 
     useImperativeHandle(ref, () => ({
         select: (start, end) => {
-            const field = input.current;
-            field?.focus();
-            (field?.setSelection ?? field?.setSelectionRange)?.call(field, start, end);
+            const node = input.current;
+            node?.focus();
+            (node?.setSelection ?? node?.setSelectionRange)?.call(node, start, end);
             page.reveal(frame.current, start / (section.body.length || 1));
         },
     }));
@@ -43,8 +50,7 @@ const SectionEditor = ({ episodeId, sectionId, liveText, ref }) => {
                 aria-label={script.body(section.order + 1)}
                 placeholder={script.bodyExample}
                 multiline
-                value={section.body}
-                onChangeText={(body) => typeInSection(episodeId, sectionId, body)}
+                {...field}
                 onFocus={() => setIsTyping(true)}
                 onBlur={() => setIsTyping(false)}
                 className="min-h-11 p-0 font-regular"

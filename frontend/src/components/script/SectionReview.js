@@ -1,17 +1,15 @@
 import { memo, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import { fileAnswers, typeAnswer } from "../../actions/edits";
 import { useRecord } from "../../hooks/useEpisode";
-import { generate } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
 import { isStanding } from "../../rules/review";
 import { findSection } from "../../rules/script";
 import GenerateButton from "../generation/GenerateButton";
+import HistoryButton from "../generation/HistoryButton";
 import Button from "../ui/Button";
 import { usePage } from "../ui/ScrollingPage";
-import ExperienceTrimmer from "./ExperienceTrimmer";
-import PassageNote from "./PassageNote";
+import PassageCard from "./PassageCard";
 
 /** The section's passages by their stored index, with null for those edited away. */
 const usePassages = (episodeId, sectionId) =>
@@ -34,7 +32,6 @@ const SectionReview = ({ episodeId, sectionId, onShowQuote, ref }) => {
     const frame = useRef(null);
     const passages = usePassages(episodeId, sectionId);
     const [isOpen, setIsOpen] = useState(false);
-    const [isTrimming, setIsTrimming] = useState(false);
     const [reveals, setReveals] = useState(0);
     const count = passages.filter(Boolean).length;
     const task = { episodeId, kind: "section", sectionId };
@@ -46,26 +43,18 @@ const SectionReview = ({ episodeId, sectionId, onShowQuote, ref }) => {
         },
     }));
 
-    // After the notes are laid out, since the page may be too short to scroll there before.
+    // After the passages are laid out, since the page may be too short to scroll there before.
     useEffect(() => {
         if (reveals) page.reveal(frame.current);
     }, [page, reveals]);
 
-    /** Whether the answers fit in the experience field. If not, it opens for trimming. */
-    const addAnswers = () => {
-        const isOverLimit = fileAnswers(episodeId, sectionId);
-        if (isOverLimit) setIsTrimming(true);
-        return !isOverLimit;
-    };
-
-    const renderNote = (passage, index) =>
+    const renderPassage = (passage, index) =>
         passage && (
-            <PassageNote
+            <PassageCard
                 key={index}
                 passage={passage}
                 onShow={() => onShowQuote(passage.quote)}
-                onType={(answer) => typeAnswer(episodeId, sectionId, index, answer)}
-                onAdd={addAnswers}
+                episodeId={episodeId}
             />
         );
 
@@ -82,15 +71,13 @@ const SectionReview = ({ episodeId, sectionId, onShowQuote, ref }) => {
                     className="-ml-2 self-start"
                 />
             )}
-            {isOpen && passages.map(renderNote)}
-            {isTrimming && (
-                <ExperienceTrimmer episodeId={episodeId} onDone={() => setIsTrimming(false)} />
-            )}
-            <GenerateButton
-                variant="compact"
-                task={task}
-                label={script.regenerateSection}
-                onPress={() => addAnswers() && generate(task)}
+            {isOpen && passages.map(renderPassage)}
+            <GenerateButton variant="compact" task={task} label={script.regenerateSection} />
+            <HistoryButton
+                episodeId={episodeId}
+                group="script"
+                sectionId={sectionId}
+                className="-ml-2 self-start"
             />
         </View>
     );

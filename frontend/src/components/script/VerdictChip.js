@@ -9,6 +9,7 @@ const LOOKS = {
     rewritten: { icon: "sync-circle", tone: "success" },
     failed: { icon: "alert-circle", tone: "danger" },
     unchecked: { icon: "help-circle", tone: "warning" },
+    stale: { icon: "time", tone: "warning" },
     checking: { icon: "search", tone: "generation" },
 };
 

@@ -8,9 +8,9 @@ import { restorePurchases } from "../../context/useBillingStore";
 import { askToDelete } from "../../context/useDialogStore";
 import { changeSettings, useSettingsStore } from "../../context/useSettingsStore";
 import { useAllowance } from "../../hooks/useAllowance";
-import { useStoreCall } from "../../hooks/useStoreCall";
+import { useBillingCall } from "../../hooks/useBillingCall";
 import { useStrings } from "../../hooks/useStrings";
-import StoreOutcome from "../StoreOutcome";
+import BillingOutcome from "../BillingOutcome";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
@@ -22,7 +22,7 @@ const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: STRINGS[value
 
 const Plan = () => {
     const { generation, paywall, settings } = useStrings();
-    const { status, run, retry } = useStoreCall();
+    const { status, run, retry } = useBillingCall();
     const left = useAllowance();
     const isPaid = left === Infinity;
     const paidPlan = IS_RELEASE ? paywall.title : settings.testPlan;
@@ -48,7 +48,7 @@ const Plan = () => {
                     onPress={() => run(restorePurchases)}
                 />
             </View>
-            <StoreOutcome status={status} onRetry={retry} />
+            <BillingOutcome status={status} onRetry={retry} />
         </Card>
     );
 };

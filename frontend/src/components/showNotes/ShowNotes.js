@@ -1,8 +1,9 @@
 import { LIMITS } from "@youliao/contract";
-import { typeShowNotes } from "../../actions/edits";
+import { typeShowNotes } from "../../actions/showNotesEdits";
 import { getRecord } from "../../context/useRecordsStore";
 import { useCopy } from "../../hooks/useCopy";
 import { useRecord } from "../../hooks/useEpisode";
+import { useField } from "../../hooks/useField";
 import { useStrings } from "../../hooks/useStrings";
 import GenerateButton from "../generation/GenerateButton";
 import NothingYet from "../generation/NothingYet";
@@ -12,9 +13,11 @@ import TextField from "../ui/TextField";
 
 const ShowNotes = ({ episodeId }) => {
     const { groups, showNotes } = useStrings();
-    const notes = useRecord(episodeId, "showNotes");
-    const copy = useCopy(() => getRecord(episodeId, "showNotes").body);
-    if (!notes) return <NothingYet episodeId={episodeId} group="showNotes" source="script" />;
+    const exists = useRecord(episodeId, "showNotes", Boolean);
+    const read = () => getRecord(episodeId, "showNotes")?.body;
+    const field = useField(read, (body) => typeShowNotes(episodeId, body));
+    const copy = useCopy(read);
+    if (!exists) return <NothingYet episodeId={episodeId} group="showNotes" source="script" />;
 
     return (
         <WorkScreen episodeId={episodeId} group="showNotes" footer={<Button {...copy} />}>
@@ -23,9 +26,8 @@ const ShowNotes = ({ episodeId }) => {
                 isLabelHidden
                 look="tall"
                 multiline
-                value={notes.body}
+                {...field}
                 max={LIMITS.showNotes}
-                onChangeText={(body) => typeShowNotes(episodeId, body)}
             />
             <GenerateButton
                 variant="secondary"

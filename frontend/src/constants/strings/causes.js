@@ -1,7 +1,10 @@
 export const zhHant = {
     causes: {
+        sign_in_page: "這個 Wi-Fi 好像要先登入。請用瀏覽器登入，或改用行動網路。",
+        interrupted: "App 上次中途關閉了。寫好的段落都在，會從那裡接著寫。",
+        bug: "App 本身出了錯，你的內容都還在。",
         unreachable: "連不上產生服務。",
-        timeout: "等太久都沒有寫完。",
+        timeout: "等太久都沒有回應。",
         cut_off: "寫到一半連線中斷了。",
         not_configured: "這個版本沒有設定產生服務的網址。",
         insecure: "產生服務的網址不是 HTTPS，所以沒有送出你的內容。",
@@ -32,6 +35,11 @@ export const zhHant = {
 
 export const en = {
     causes: {
+        sign_in_page:
+            "This Wi-Fi seems to need a sign-in. Sign in with a browser, or use mobile data.",
+        interrupted:
+            "The app was closed partway. The finished sections are kept, and it goes on from there.",
+        bug: "The app itself ran into a problem. Your work is safe.",
         unreachable: "The generation service can't be reached.",
         timeout: "It took too long.",
         cut_off: "The connection dropped partway through.",

@@ -1,8 +1,8 @@
+import { prepareRequest } from "../../actions/tasks";
 import { STRINGS } from "../../constants/strings";
 import { BACKGROUND, OUTLINE, scriptOf } from "../../tests/support/seeds";
 import { formatClock, formatMoment } from "../formatting";
 import { describeProblem } from "../messages";
-import { prepareRequest } from "../tasks";
 
 const zh = STRINGS["zh-Hant"];
 const WORK = { title: "標題", background: BACKGROUND, outline: OUTLINE, script: scriptOf() };

@@ -1,8 +1,10 @@
-/** A failed call. `code` is the relay's `error.code`, or one of the client's own. */
+/**
+ * A failed call. `code` is the relay's `error.code`, or one of the client's own. `retryAfterMs` is
+ * how long the relay asked to be left alone, if it did.
+ */
 export class RelayError extends Error {
-    constructor(code, status) {
+    constructor(code, { status, retryAfterMs } = {}) {
         super(`The relay call failed: ${code}`);
-        this.code = code;
-        this.status = status;
+        Object.assign(this, { code, status, retryAfterMs });
     }
 }

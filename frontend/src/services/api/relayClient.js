@@ -1,10 +1,8 @@
 import { CALLS, errorReply, healthReply, NDJSON } from "@youliao/contract";
-import { create } from "axios";
+import { create, isAxiosError } from "axios";
 import { IS_RELEASE, RELAY_TIMEOUT_MS, RELAY_URL } from "../../constants/build";
 import { RelayError } from "./RelayError";
 import { createStreamReader, parseJson } from "./streamReader";
-
-const RETRY_PAUSE_MS = 500;
 
 const http = create({
     baseURL: RELAY_URL,
@@ -14,81 +12,90 @@ const http = create({
     withCredentials: false,
 });
 
-/** One request, with one deadline over all of it: axios's own differs between iOS and Android. */
-const send = async (config, signal) => {
+/**
+ * One request. `onText` gets the reply so far and says whether it has got further; the request
+ * ends when it has not for too long. axios's own timeout differs between iOS and Android.
+ */
+const send = async (config, { signal, onText } = {}) => {
     if (!/^https?:\/\/./i.test(RELAY_URL)) throw new RelayError("not_configured");
     if (IS_RELEASE && !/^https:/i.test(RELAY_URL)) throw new RelayError("insecure");
     if (signal?.aborted) throw new RelayError("cancelled");
 
     const controller = new AbortController();
-    const abort = () => controller.abort();
-    const deadline = setTimeout(abort, RELAY_TIMEOUT_MS);
-    signal?.addEventListener("abort", abort);
-    try {
-        return await http.request({ ...config, signal: controller.signal });
-    } catch {
-        if (signal?.aborted) throw new RelayError("cancelled");
-        throw new RelayError(controller.signal.aborted ? "timeout" : "unreachable");
-    } finally {
+    let reason;
+    let deadline;
+    let isOpen = true;
+    const stop = (error) => {
+        reason ??= error;
+        controller.abort();
+    };
+    const cancel = () => stop(new RelayError("cancelled"));
+    const extendDeadline = () => {
         clearTimeout(deadline);
-        signal?.removeEventListener("abort", abort);
+        deadline = setTimeout(() => stop(new RelayError("timeout")), RELAY_TIMEOUT_MS);
+    };
+    // axios delays progress events, so one can arrive after the next attempt has begun.
+    const onDownloadProgress = ({ event }) => {
+        try {
+            if (isOpen && onText?.(event.target?.responseText ?? "")) extendDeadline();
+        } catch (error) {
+            stop(error);
+        }
+    };
+
+    extendDeadline();
+    signal?.addEventListener("abort", cancel);
+    try {
+        const response = await http.request({
+            ...config,
+            onDownloadProgress,
+            signal: controller.signal,
+        });
+        if (reason) throw reason;
+        return response;
+    } catch (error) {
+        throw reason ?? (isAxiosError(error) ? new RelayError("unreachable") : error);
+    } finally {
+        isOpen = false;
+        clearTimeout(deadline);
+        signal?.removeEventListener("abort", cancel);
     }
 };
 
-const attempt = async (call, data, { signal, onText = () => {}, isUsable = () => true }) => {
-    let isOpen = true;
-    const reader = createStreamReader((texts) => isOpen && onText(texts));
-    const onDownloadProgress = ({ event }) => reader.read(event.target?.responseText ?? "");
-    onText({});
+/** A network that wants a sign-in answers every request with a page of its own. */
+const isSignInPage = ({ status, headers }) =>
+    status === 511 || (status < 404 && headers["content-type"]?.includes("html"));
 
+const refusalIn = ({ status, headers, data }) => {
+    const code = errorReply.safeParse(parseJson(data)).data?.error.code ?? "internal";
+    return new RelayError(code, { status, retryAfterMs: headers["retry-after"] * 1000 || 0 });
+};
+
+/**
+ * Makes one of the contract's `CALLS`, once. Rejects with a RelayError.
+ *
+ * @param {{signal: AbortSignal, onArrived?: Function}} options See `createStreamReader`.
+ */
+export const callRelay = async (name, request, { signal, onArrived = () => {} }) => {
+    const call = CALLS[name];
+    // Parsing leaves out whatever the contract does not name, so no id leaves the phone.
+    const { data, error } = call.request.safeParse(request);
+    if (error) throw new RelayError("invalid_request", { status: 400 });
+
+    const reader = createStreamReader(onArrived);
     const response = await send(
-        {
-            method: "post",
-            url: call.path,
-            data,
-            headers: { Accept: NDJSON },
-            onDownloadProgress,
-        },
-        signal,
-    ).finally(() => {
-        // axios delays progress events, so one can arrive after the next attempt has begun.
-        isOpen = false;
-    });
+        { method: "post", url: call.path, data, headers: { Accept: NDJSON } },
+        { signal, onText: reader.read },
+    );
+    if (isSignInPage(response)) throw new RelayError("sign_in_page");
+    if (response.status >= 300) throw refusalIn(response);
 
-    if (response.status >= 300) {
-        const refusal = errorReply.safeParse(parseJson(response.data)).data;
-        throw new RelayError(refusal?.error.code ?? "internal", response.status);
-    }
     const isStream = response.headers["content-type"]?.includes(NDJSON);
     const reply = call.reply.safeParse(
         isStream ? reader.finish(response.data) : parseJson(response.data),
     );
-    if (!reply.success || !isUsable(reply.data)) throw new RelayError("model_wrong_shape");
+    if (!reply.success) throw new RelayError("model_wrong_shape");
     return reply.data;
-};
-
-const isWorthRetrying = ({ code, status }) =>
-    !["cancelled", "timeout", "not_configured", "insecure"].includes(code) &&
-    ![400, 413].includes(status);
-
-/**
- * Makes one of the contract's `CALLS`, with the one automatic retry. Rejects with a RelayError.
- *
- * @param {{signal: AbortSignal, onText?: Function, isUsable?: Function}} options `onText` gets
- *     streamed text by section index. `isUsable` may refuse a reply that the schema allows.
- */
-export const callRelay = async (name, request, options) => {
-    const call = CALLS[name];
-    // Parsing leaves out whatever the contract does not name, so no id leaves the phone.
-    const { data, error } = call.request.safeParse(request);
-    if (error) throw new RelayError("invalid_request");
-    try {
-        return await attempt(call, data, options);
-    } catch (failure) {
-        if (!isWorthRetrying(failure)) throw failure;
-        await new Promise((resolve) => setTimeout(resolve, RETRY_PAUSE_MS));
-        return attempt(call, data, options);
-    }
 };
 
 /** Whether the relay is the stand-in, or undefined if it does not say. */

@@ -1,4 +1,4 @@
-import { streamLine } from "@youliao/contract";
+import { NOTHING_ARRIVED, readEvent, streamLine } from "@youliao/contract";
 import { RelayError } from "./RelayError";
 
 /** The value that `text` holds, or undefined if it is not JSON. */
@@ -11,31 +11,33 @@ export const parseJson = (text) => {
 };
 
 /**
- * Reads an NDJSON reply as it grows. Both methods take all of the reply so far. `onText` gets the
- * text of every section so far, by index.
+ * Reads an NDJSON reply as it grows. Both methods take all of the reply so far. `onArrived` gets
+ * the contract's `Arrived` whenever there is more to show.
  */
-export const createStreamReader = (onText) => {
-    const texts = {};
+export const createStreamReader = (onArrived) => {
+    let arrived = NOTHING_ARRIVED;
     let offset = 0;
-    let ending;
 
+    /** Says whether there was a new event. */
     const read = (reply) => {
         const end = reply.lastIndexOf("\n") + 1;
-        if (end <= offset) return;
-        const lines = reply.slice(offset, end).split("\n");
+        if (end <= offset) return false;
+        const events = reply
+            .slice(offset, end)
+            .split("\n")
+            .flatMap((line) => streamLine.safeParse(parseJson(line)).data ?? []);
         offset = end;
-        for (const raw of lines) {
-            const line = streamLine.safeParse(parseJson(raw)).data;
-            if (line?.type === "text") texts[line.index] = (texts[line.index] ?? "") + line.text;
-            else ending ??= line;
-        }
-        onText({ ...texts });
+        const before = arrived;
+        arrived = events.reduce(readEvent, arrived);
+        if (arrived !== before) onArrived(arrived);
+        return events.length > 0;
     };
 
     /** The result. A stream that stops without one has failed, however much text it held. */
     const finish = (reply) => {
         read(`${reply}\n`);
-        if (ending?.type !== "done") throw new RelayError(ending?.error.code ?? "cut_off");
+        const { ending } = arrived;
+        if (!ending || ending.error) throw new RelayError(ending?.error.code ?? "cut_off");
         return ending.result;
     };
 

@@ -1,5 +1,6 @@
+import { GROUPS, RECORDS } from "../../rules/records";
 import { removeAllAudio, removeEpisodeAudio } from "../audio/takeFiles";
-import { GROUPS, keyOf, parseKey } from "./keys";
+import { keyOf, parseKey } from "./keys";
 import { UNREADABLE } from "./recordFormat";
 import { listRecords, readHeads, removeRecords } from "./records";
 import { dropWrites, flushWrites, writeNow } from "./writeQueue";
@@ -41,7 +42,7 @@ export const readLibrary = async () => {
 const dropEpisodeWrites = (episodeId) => dropWrites((key) => parseKey(key).episodeId === episodeId);
 
 /** Resolves to whether the episode now exists. If not, nothing of it is left queued. */
-export const storeNewEpisode = async (head, background) => {
+export const writeNewEpisode = async (head, background) => {
     const isStored =
         (await writeNow(keyOf("background", head.id), background)) &&
         (await writeNow(keyOf("episode", head.id), head));
@@ -62,11 +63,9 @@ export const eraseEpisode = async (episodeId, onGone) => {
     flushWrites();
 };
 
-const KEPT_BY_ERASE_ALL = ["quota", "testPurchase"];
-
 /** Removes every record but the purchase's, and all audio. */
 export const eraseEverything = async () => {
-    const isErased = ({ kind }) => !KEPT_BY_ERASE_ALL.includes(kind);
+    const isErased = ({ kind }) => !RECORDS[kind]?.outlivesErasing;
     await dropWrites((key) => isErased(parseKey(key)));
     const records = (await listRecords()).filter(isErased);
     const keysWhere = (test) => records.filter(test).map(({ key }) => key);

@@ -2,9 +2,6 @@ import { IS_DEMO } from "../../constants/build";
 
 const PREFIX = IS_DEMO ? "youliao-demo/" : "youliao/";
 
-/** What an episode holds beside its head, the `episode` record. Each group has its own key. */
-export const GROUPS = ["background", "outline", "script", "showNotes", "recordings"];
-
 /** `youliao/script/<id>` for a record of an episode, `youliao/settings` for one of the app. */
 export const keyOf = (kind, episodeId) => PREFIX + (episodeId ? `${kind}/${episodeId}` : kind);
 

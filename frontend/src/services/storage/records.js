@@ -1,13 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { keyOf, parseKey } from "./keys";
-import { decodeRecord, UNREADABLE } from "./recordFormat";
+import { decodeRecord, parseRow, UNREADABLE, upgradeRecords } from "./recordFormat";
 
-/** One record of an episode: its data, null when there is none, or UNREADABLE. */
-export const readEpisodeRecord = (kind, episodeId) =>
-    AsyncStorage.getItem(keyOf(kind, episodeId)).then(
-        (raw) => decodeRecord(kind, raw),
-        () => UNREADABLE,
-    );
+const readRow = (kind, episodeId) =>
+    AsyncStorage.getItem(keyOf(kind, episodeId)).then(parseRow, () => UNREADABLE);
+
+/** Reads these records of an episode together. See `upgradeRecords` for what it resolves to. */
+export const readEpisodeRecords = async (episodeId, kinds) => {
+    const rows = kinds.map(async (kind) => [kind, await readRow(kind, episodeId)]);
+    return upgradeRecords(Object.fromEntries(await Promise.all(rows)));
+};
 
 /**
  * One of the app's own records, or null. The app can't work without writing these, so an
@@ -37,6 +39,7 @@ export const readHeads = async (episodeIds) => {
         const rows = new Map(await AsyncStorage.multiGet(keys));
         return keys.map((key) => decodeRecord("episode", rows.get(key)));
     } catch {
-        return Promise.all(episodeIds.map((id) => readEpisodeRecord("episode", id)));
+        const readHead = async (id) => (await readEpisodeRecords(id, ["episode"])).records.episode;
+        return Promise.all(episodeIds.map(readHead));
     }
 };

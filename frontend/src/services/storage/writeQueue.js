@@ -1,7 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import debounce from "lodash.debounce";
 import { create } from "zustand";
-import { encodeRecord } from "./recordFormat";
+import { reportBug } from "../bugs";
+import { parseKey } from "./keys";
+import { assertDeclared, encodeRecord } from "./recordFormat";
 
 const AUTOSAVE_MS = 400;
 const AUTOSAVE_MAX_WAIT_MS = 1000;
@@ -10,8 +12,17 @@ const RETRY_MS = 5000;
 /** Android stores a row of over 2 MB and then can't read it back. A Han character is 3 bytes. */
 const MAX_RECORD_LENGTH = 650_000;
 
+const checkShape = (key, data) => {
+    try {
+        assertDeclared(parseKey(key).kind, data);
+    } catch (error) {
+        reportBug(error);
+    }
+};
+
 const write = async (key, data) => {
     if (data === null) return AsyncStorage.removeItem(key);
+    if (__DEV__) checkShape(key, data);
     const raw = encodeRecord(data);
     if (raw.length > MAX_RECORD_LENGTH) throw new RangeError("The record is too large to store");
     return AsyncStorage.setItem(key, raw);
@@ -23,6 +34,7 @@ const write = async (key, data) => {
  */
 export const writeQueue = create((set, get) => {
     const pending = new Map();
+    const waitsFor = new Map();
     let running = Promise.resolve();
     let retryTimer;
 
@@ -33,7 +45,9 @@ export const writeQueue = create((set, get) => {
             if (!pending.has(key)) continue;
             const data = pending.get(key);
             try {
+                if (refused.has(waitsFor.get(key))) throw new Error("An earlier write was refused");
                 await write(key, data);
+                waitsFor.delete(key);
                 if (pending.get(key) === data) pending.delete(key);
             } catch {
                 refused.add(key);
@@ -48,7 +62,8 @@ export const writeQueue = create((set, get) => {
 
     return {
         hasFailed: false,
-        enqueue: (key, data) => {
+        enqueue: (key, data, earlierKey) => {
+            if (earlierKey) waitsFor.set(key, earlierKey);
             pending.set(key, data);
             autosave();
         },
@@ -66,6 +81,12 @@ export const writeQueue = create((set, get) => {
 
 /** Saves `data` within a second. Null removes the record. */
 export const queueWrite = (key, data) => writeQueue.getState().enqueue(key, data);
+
+/** Saves `[key, data]` pairs in their order, none before storage has taken the one ahead of it. */
+export const queueInOrder = (writes) =>
+    writes.forEach(([key, data], at) =>
+        writeQueue.getState().enqueue(key, data, writes[at - 1]?.[0]),
+    );
 
 /** Writes all that is queued. Resolves to whether `key`, or without one everything, is stored. */
 export const flushWrites = async (key) => {

@@ -20,7 +20,8 @@ export const disk = {
     },
     /** The data of a stored record, such as `disk.record("script/e1")`. */
     record: (name) => JSON.parse(disk.rows.get(`youliao/${name}`) ?? "{}").data,
-    store: (name, data) => disk.rows.set(`youliao/${name}`, JSON.stringify({ format: 1, data })),
+    store: (name, data, format = 2) =>
+        disk.rows.set(`youliao/${name}`, JSON.stringify({ format, data })),
 };
 
 const read = async (key) => {

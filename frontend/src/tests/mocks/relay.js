@@ -23,10 +23,10 @@ const REPLIES = {
         claim: "先留錢再投資",
         sections: ["起因", "轉折", "做法"].map((heading) => ({ heading, points: ["一個要點"] })),
     }),
-    "/script": ({ outline, feedback }) => ({
-        sections: outline.sections.map(({ heading }) => ({
+    "/script": ({ outline, script, feedback, written = [] }) => ({
+        sections: (script ?? outline).sections.map(({ heading }, index) => ({
             heading,
-            body: (feedback ? rewrittenBody : draftBody)(heading),
+            body: written[index]?.body ?? (feedback ? rewrittenBody : draftBody)(heading),
         })),
     }),
     "/script/section": ({ script, index }) => ({
@@ -61,7 +61,7 @@ class Exchange {
     }
     removeEventListener() {}
     getAllResponseHeaders() {
-        return `content-type: ${this.contentType}`;
+        return `content-type: ${this.contentType}\r\nretry-after: ${this.retryAfter ?? ""}`;
     }
     abort() {
         this.isAborted = true;
@@ -77,6 +77,11 @@ class Exchange {
         this.contentType = NDJSON;
         this.responseText += `${JSON.stringify(value)}\n`;
         this.onProgress({ loaded: this.responseText.length, target: this });
+    }
+    /** Streams a section of a script, to its end. */
+    section(index, text) {
+        this.line({ type: "text", index, text });
+        this.line({ type: "whole", index });
     }
     end(status = 200) {
         this.status = status;

@@ -46,9 +46,10 @@ test("every field reaches the relay as typed, and no id does", async () => {
     await tap(zh.outline.generate);
 
     expect(screen).toHavePathname("/outline");
+    const unused = { notes: [], answers: [], opening: "", sponsor: "", signOff: "" };
     expect(relay.last("/outline").body).toEqual({
         title: "全賣了",
-        background: { ...typed, mustCover: ["預備金"], targetMinutes: 20 },
+        background: { ...typed, ...unused, mustCover: ["預備金"], targetMinutes: 20 },
         mode: "breadth",
     });
     expect(Object.keys(relay.last("/outline").headers).sort()).toEqual(["Accept", "Content-Type"]);

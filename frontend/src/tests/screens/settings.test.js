@@ -1,5 +1,5 @@
 import { screen } from "expo-router/testing-library";
-import { commandTestStore } from "../../context/useBillingStore";
+import { commandTestBilling } from "../../context/useBillingStore";
 import { disk } from "../mocks/disk";
 import { network } from "../mocks/network";
 import { relay } from "../mocks/relay";
@@ -55,7 +55,7 @@ test("Restore purchases says what it found, and a failing store changes nothing"
     await tap(zh.paywall.restore);
     expect(screen.getByText(zh.paywall.restored)).toBeOnTheScreen();
 
-    await meanwhile(() => commandTestStore("fail"));
+    await meanwhile(() => commandTestBilling("fail"));
     await tap(zh.paywall.restore);
     expect(screen.getByText(zh.paywall.storeFailed)).toBeOnTheScreen();
     expect(disk.record("quota").entitlement).toBe("paid");

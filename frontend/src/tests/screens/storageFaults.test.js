@@ -80,16 +80,14 @@ describe("an unreadable record", () => {
     test.each([
         ["cut short", '{"format":1,"data":{"sect'],
         ["of the wrong shape", '{"format":1,"data":{"sections":7}}'],
-        ["from a later format", JSON.stringify({ format: 2, data: scriptOf() })],
+        ["from a later format", JSON.stringify({ format: 3, data: scriptOf() })],
     ])("%s hides no other and is not overwritten until discarded", async (_name, raw) => {
         seedEpisode({ outline: OUTLINE });
         disk.rows.set("youliao/script/e1", raw);
         await openApp("/episode?id=e1");
+        expect(button(`講稿，${zh.hub.unreadable}`)).toBeOnTheScreen();
         await tap(/^大綱/);
-        await tap(zh.script.generate);
-        await tapInDialog(zh.common.ok);
-        await tap(zh.common.back);
-        await tap(`講稿，${zh.hub.unreadable}`);
+        await tap(zh.work.open(zh.groups.script));
         await waitASecond();
         expect(disk.rows.get("youliao/script/e1")).toBe(raw);
 
@@ -164,10 +162,10 @@ test("data stored in format 1 opens whole", async () => {
         expect(screen.getByText(/第二次/)).toBeOnTheScreen(),
     );
 
-    await tap("講稿，3 段 · 已改寫一次");
+    await tap(`講稿，3 段 · ${zh.verdicts.stale}`);
     expect(screen.getAllByText(zh.generation.left(2))).not.toHaveLength(0);
     expect(screen.getByText(zh.review.itemsLeft(2))).toBeOnTheScreen();
-    await tap(zh.verdicts.rewritten);
+    await tap(zh.verdicts.stale);
     expectValue("他添了第二碗");
     await tap(zh.work.restore);
     expectValue("第一版的開頭。");

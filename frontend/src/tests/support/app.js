@@ -36,6 +36,7 @@ export const relaunch = async (initialUrl) => {
 
 /** Tells the app that it is now "active", "inactive" or in the "background". */
 export const setAppState = async (state) => {
+    AppState.currentState = state;
     await act(async () =>
         AppState.addEventListener.mock.calls
             .filter(([event]) => event === "change")
@@ -55,6 +56,12 @@ export const choose = (name) => press(screen.getByRole("radio", { name }));
 
 export const tapInDialog = (name) =>
     press(within(screen.getByTestId("dialog")).getByRole("button", { name }));
+
+/** Opens the first list of earlier versions on screen, and restores the one at this position. */
+export const restoreVersion = async (position = 0) => {
+    await press(screen.getAllByRole("button", { name: new RegExp(`^${zh.versions.earlier}`) })[0]);
+    await press(screen.getAllByRole("button", { name: zh.versions.restore })[position]);
+};
 
 export const type = async (label, text) => {
     fireEvent.changeText(screen.getByLabelText(label), text);

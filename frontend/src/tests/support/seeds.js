@@ -1,10 +1,12 @@
 import { countSpoken } from "@youliao/contract";
 import { freshQuota } from "../../rules/allowance";
+import { EMPTY_BACKGROUND } from "../../rules/background";
 import { disk } from "../mocks/disk";
 
 const SAVED_AT = "2026-03-14T12:00:00.000Z";
 
 export const BACKGROUND = {
+    ...EMPTY_BACKGROUND,
     audience: "還沒遇過大跌的上班族",
     stance: "會恐慌賣出，是因為沒留生活費",
     experience: "大跌那週帳面賠了八萬七，我躲在公司廁所按下全部賣出。",
@@ -44,8 +46,9 @@ export const scriptOf = (
         body,
         charCount: countSpoken(body),
         passages: [],
-        notes: [],
+        hostSaid: [],
     })),
+    judged: bodies.map((body, order) => ({ id: `s${order}`, body })),
     blandStatus: "passed",
     attempts: 1,
     outline: OUTLINE,

@@ -12,7 +12,7 @@ test("however a stream is cut into chunks, each section's text joins up", () =>
     holdsFor(pieces, array(nat(600)), (sent, cuts) => {
         const stream = asStream([...textLines(sent), DONE], "\r\n");
         let shown;
-        const reader = createStreamReader((texts) => (shown = texts));
+        const reader = createStreamReader(({ texts }) => (shown = texts));
         cuts.sort((a, b) => a - b).forEach((cut) => reader.read(stream.slice(0, cut)));
         expect(reader.finish(stream)).toBe("whole");
 

@@ -1,8 +1,8 @@
 import { useStrings } from "../hooks/useStrings";
 import Notice from "./ui/Notice";
 
-/** What came of a call to the app store, as `useStoreCall` reports it. */
-const StoreOutcome = ({ status, onRetry }) => {
+/** What came of a call to the app store, as `useBillingCall` reports it. */
+const BillingOutcome = ({ status, onRetry }) => {
     const { common, paywall } = useStrings();
     if (status === "paid") return <Notice tone="success" message={paywall.restored} />;
     if (status === "free") return <Notice message={paywall.nothingToRestore} />;
@@ -16,4 +16,4 @@ const StoreOutcome = ({ status, onRetry }) => {
     );
 };
 
-export default StoreOutcome;
+export default BillingOutcome;

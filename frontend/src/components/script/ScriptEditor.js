@@ -1,17 +1,24 @@
 import { useState } from "react";
+import { restorePreviousScript } from "../../actions/versions";
 import { getRecord } from "../../context/useRecordsStore";
+import { useRecord } from "../../hooks/useEpisode";
+import { useJob } from "../../hooks/useJob";
 import { useSectionIds } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";
 import { standingPassages } from "../../rules/review";
+import { hasPreviousScript } from "../../rules/scriptVersions";
 import GenerateButton from "../generation/GenerateButton";
+import Button from "../ui/Button";
 import BeforeRecording from "./BeforeRecording";
 import ScriptSummary from "./ScriptSummary";
 import SectionCard from "./SectionCard";
 
 /** The script to edit. Each part reads its own slice, so a keystroke redraws only its section. */
-const Desk = ({ episodeId }) => {
-    const { script, showNotes } = useStrings();
+const ScriptEditor = ({ episodeId }) => {
+    const { script, showNotes, work } = useStrings();
     const ids = useSectionIds(episodeId, "script");
+    const hasPrevious = useRecord(episodeId, "script", (data) => data && hasPreviousScript(data));
+    const isBusy = useJob(episodeId, Boolean);
     const [handles] = useState(() => new Map());
 
     const openPassages = () =>
@@ -40,8 +47,16 @@ const Desk = ({ episodeId }) => {
                 task={{ episodeId, kind: "script" }}
                 label={script.regenerateAll}
             />
+            {hasPrevious && !isBusy && (
+                <Button
+                    variant="quiet"
+                    icon="arrow-undo"
+                    label={work.restore}
+                    onPress={() => restorePreviousScript(episodeId)}
+                />
+            )}
         </>
     );
 };
 
-export default Desk;
+export default ScriptEditor;

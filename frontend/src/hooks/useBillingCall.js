@@ -4,7 +4,7 @@ import { useCallback, useState } from "react";
  * Runs calls to the app store, one at a time. `status` is idle, busy, failed, or what the last
  * call resolved to; `retry` repeats that call.
  */
-export const useStoreCall = () => {
+export const useBillingCall = () => {
     const [{ status, call }, setState] = useState({ status: "idle" });
 
     const run = useCallback(async (next) => {

@@ -1,48 +1,29 @@
-import { isFilled } from "@youliao/contract";
+import { isFilled, LIMITS } from "@youliao/contract";
 import { Pressable, View } from "react-native";
+import { useAnswer } from "../../hooks/useAnswer";
 import { useStrings } from "../../hooks/useStrings";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
-import Button from "../ui/Button";
-import Icon from "../ui/Icon";
 import TextField from "../ui/TextField";
 
 const TONES = { invented: "danger", avoid: "danger", missing: "warning" };
 
-const Answer = ({ passage: { question, answer = "", isAnswered }, onType, onAdd }) => {
+const Answer = ({ episodeId, question }) => {
     const { review } = useStrings();
-    if (isAnswered) {
-        return (
-            <View className="gap-1">
-                <AppText tone="soft" numberOfLines={3}>
-                    {answer}
-                </AppText>
-                <View className="flex-row items-center gap-1">
-                    <Icon name="checkmark-circle" tone="success" size={16} />
-                    <AppText variant="caption" tone="success" aria-live="polite" className="flex-1">
-                        {review.answered}
-                    </AppText>
-                </View>
-            </View>
-        );
-    }
     return (
-        <>
-            <TextField
-                label={review.answerTo(question)}
-                isLabelHidden
-                multiline
-                placeholder={review.answerExample}
-                value={answer}
-                onChangeText={onType}
-            />
-            {isFilled(answer) && <Button icon="add" label={review.addAnswer} onPress={onAdd} />}
-        </>
+        <TextField
+            label={review.answerTo(question)}
+            isLabelHidden
+            multiline
+            placeholder={review.answerExample}
+            max={LIMITS.answer}
+            {...useAnswer(episodeId, question)}
+        />
     );
 };
 
 /** What the check said about one passage: the quote, why, and the question that would fix it. */
-const PassageNote = ({ passage, onShow, onType, onAdd }) => {
+const PassageCard = ({ episodeId, passage, onShow }) => {
     const { review } = useStrings();
     const { kind = "generic", quote, reason, question } = passage;
     return (
@@ -66,11 +47,11 @@ const PassageNote = ({ passage, onShow, onType, onAdd }) => {
             {isFilled(question) && (
                 <>
                     <AppText variant="strong">{question}</AppText>
-                    <Answer passage={passage} onType={onType} onAdd={onAdd} />
+                    <Answer episodeId={episodeId} question={question} />
                 </>
             )}
         </View>
     );
 };
 
-export default PassageNote;
+export default PassageCard;

@@ -14,11 +14,20 @@ export const watchChanges = (watcher) => {
     return () => watchers.delete(watcher);
 };
 
-/** The options for a change that its input shows already. */
-export const KEYSTROKE = { isKeystroke: true };
+let isTyping = false;
+
+/** Runs a change that its input shows already. */
+export const whileTyping = (change) => {
+    isTyping = true;
+    try {
+        change();
+    } finally {
+        isTyping = false;
+    }
+};
 
 /** Redraws at once or, after a keystroke, at the next pause, so that counts never slow typing. */
-export const announceChange = ({ isKeystroke } = {}) => {
+export const announceChange = () => {
     tellWatchers();
-    if (!isKeystroke) tellWatchers.flush();
+    if (!isTyping) tellWatchers.flush();
 };

@@ -1,0 +1,27 @@
+import { create } from "zustand";
+import { keyOf } from "../services/storage/keys";
+import { readAppRecord } from "../services/storage/records";
+import { queueWrite } from "../services/storage/writeQueue";
+import { announceChange } from "../services/redraws";
+
+const NO_PROFILE = { fields: null, wasOffered: false, updatedAt: null };
+
+/** The show profile record. Read it as `useWatched(() => getProfile().fields)`. */
+const useProfileStore = create(() => NO_PROFILE);
+
+export const getProfile = () => useProfileStore.getState();
+
+const setProfile = (profile) => {
+    useProfileStore.setState(profile);
+    announceChange();
+};
+
+export const loadProfile = async () => setProfile((await readAppRecord("profile")) ?? NO_PROFILE);
+
+/** Replaces `fields` or `wasOffered`, to be saved within a second. */
+export const changeProfile = (changes) => {
+    const { updatedAt } =
+        "fields" in changes ? { updatedAt: new Date().toISOString() } : getProfile();
+    setProfile({ updatedAt, ...changes });
+    queueWrite(keyOf("profile"), getProfile());
+};
