@@ -13,23 +13,36 @@ export const BACKGROUND = { ...SAMPLE.background, targetMinutes: 5, approach: "a
 export const OUTLINE = {
     ...SAMPLE.outline,
     modeSource: "auto",
+    generatedAt: SAVED_AT,
     sections: numbered(SAMPLE.outline.sections),
 };
 
-/** A script that has passed. Each section is its text, or `{body, heading?, passages?, notes?}`. */
-export const scriptOf = (sections = SAMPLE.bodies) => ({
-    sections: numbered(
-        sections
+/** A script that has passed. Each section is its text, or `{body}` with any other of its fields. */
+export const scriptOf = (given = SAMPLE.bodies) => {
+    const sections = numbered(
+        given
             .map((section) => (typeof section === "string" ? { body: section } : section))
             .map((section, index) => ({
                 heading: OUTLINE.sections[index % OUTLINE.sections.length].heading,
                 charCount: countSpoken(section.body),
                 ...section,
             })),
-    ),
-    blandStatus: "passed",
-    attempts: 1,
-});
+    );
+    const judged = sections.map(({ id, body }) => ({ id, body }));
+    return { sections, judged, blandStatus: "passed", attempts: 1, generatedAt: SAVED_AT };
+};
+
+export const showNotesOf = (body) => ({ body, updatedAt: SAVED_AT });
+
+/** A record's history: a version that the host typed in for each of `contents`. */
+export const historyOf = (contents, sectionIdOf) =>
+    contents.map((content, index) => ({
+        id: index + 1,
+        savedAt: SAVED_AT,
+        isEdited: true,
+        sectionId: sectionIdOf?.(content),
+        content,
+    }));
 
 export const PLACEHOLDER = "〔你的例子：走出會議室先做了什麼〕";
 export const NUMBER = "三十七封信";
@@ -47,7 +60,7 @@ export const FLAGGED_SCRIPT = scriptOf(
         .with(1, { body: SAMPLE.bodies[1] + PASSAGE.quote, passages: [PASSAGE] })
         .with(4, {
             body: `${SAMPLE.bodies[4]}那天我還有${NUMBER}沒回。`,
-            notes: [{ kind: "unsourced-number", quote: NUMBER }],
+            unsourcedNumbers: [NUMBER],
         }),
 );
 
@@ -84,7 +97,7 @@ export const seed = async (page, records) => {
     await page.goto("/metadata.json");
     await page.evaluate((entries) => {
         for (const [key, data] of entries) {
-            localStorage.setItem(`youliao/${key}`, JSON.stringify({ format: 1, data }));
+            localStorage.setItem(`youliao/${key}`, JSON.stringify({ format: 2, data }));
         }
     }, Object.entries(records));
 };

@@ -3,21 +3,23 @@ import {
     BACKGROUND,
     episodeOf,
     FLAGGED_SCRIPT,
+    historyOf,
     openWith,
     OUTLINE,
     PASSAGE,
     PLACEHOLDER,
     quotaOf,
     SAMPLE,
+    showNotesOf,
     takesOf,
 } from "./records.js";
 import { answerDialog, button, card, choice, field, shown, untilSecond } from "./steps.js";
 
 const LONG_TITLE = SAMPLE.title.repeat(8).slice(0, LIMITS.title);
 const FULL = {
-    outline: { ...OUTLINE, previous: OUTLINE },
+    outline: { ...OUTLINE, history: historyOf([{ ...OUTLINE, claim: SAMPLE.title }]) },
     script: { ...FLAGGED_SCRIPT, blandStatus: "failed", attempts: 2 },
-    showNotes: { body: SAMPLE.bodies[0] },
+    showNotes: showNotesOf(SAMPLE.bodies[0]),
     recordings: takesOf(312_000, 4_000_000),
 };
 
@@ -76,13 +78,10 @@ const WALKS = {
     },
 
     script: async ({ page, t, open, see }) => {
-        const experience = "素".repeat(LIMITS.field);
-        await open("script", { ...FULL, background: { ...BACKGROUND, experience } });
+        await open("script", FULL);
         await button(page, t.verdicts.failed).click();
         await field(page, t.review.answerTo(PASSAGE.question)).fill("澆了仙人掌");
-        await see("passages", button(page, t.review.addAnswer));
-        await button(page, t.review.addAnswer).click();
-        await see("trimming", shown(page, t.review.experienceFull));
+        await see("passages", shown(page, PASSAGE.reason));
     },
 
     "script being written": async ({ page, relay, t, open, see }) => {

@@ -67,7 +67,7 @@ export const RECORDS = {
         icon: "reader",
         isBackedUp: true,
         shape: showNotesVersion.extend({
-            episodeId: text,
+            episodeId: text.optional(),
             isEdited: flag,
             history: historyOf(showNotesVersion),
         }),

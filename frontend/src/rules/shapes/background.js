@@ -19,7 +19,7 @@ export const fieldsShape = (names = fieldNames()) =>
         ),
     );
 
-export const backgroundShape = fieldsShape().extend({ episodeId: text });
+export const backgroundShape = fieldsShape().extend({ episodeId: text.optional() });
 
 export const answersShape = z.array(
     z.object({ question: text, answer: text, about: text.optional() }),

@@ -26,7 +26,7 @@ const version = outlineContentShape.extend({
 });
 
 export const outlineShape = version.extend({
-    episodeId: text,
+    episodeId: text.optional(),
     isEdited: flag,
     history: historyOf(version),
 });

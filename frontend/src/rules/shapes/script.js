@@ -82,7 +82,7 @@ const whole = z.object({
 });
 
 export const scriptShape = whole.extend({
-    episodeId: text,
+    episodeId: text.optional(),
     sections: z.array(section),
     drafting: drafting.optional(),
     /** Of all sections, the removed ones too. */

@@ -32,6 +32,17 @@ const joinAnswer = (answers, item) => {
     return answers.map((other) => (other === known ? joined : other));
 };
 
+/** Format 1 did not insist on a time or an order. */
+const completed = (version, timeField) =>
+    version && {
+        ...version,
+        [timeField]: version[timeField] ?? new Date().toISOString(),
+        sections: version.sections?.map((item, order) => ({ ...item, order })),
+    };
+
+const withBothVersions = (timeField, change) => (old) =>
+    change(completed(old, timeField), completed(old.previous, timeField), timeField);
+
 const asVersion = (content, savedAt, id = 1) => ({
     id,
     savedAt,
@@ -39,12 +50,10 @@ const asVersion = (content, savedAt, id = 1) => ({
     content,
 });
 
-const withHistory =
-    (timeField) =>
-    ({ previous, ...record }) => ({
-        ...record,
-        history: previous ? [asVersion(previous, previous[timeField])] : [],
-    });
+const withHistory = (record, previous, timeField) => ({
+    ...record,
+    history: previous ? [asVersion(previous, previous[timeField])] : [],
+});
 
 const section = ({ notes = [], passages = [], ...old }) => ({
     ...old,
@@ -72,7 +81,7 @@ const draftingOf = ({ blandStatus, generationId, sections, checkProgress }) => {
     };
 };
 
-const script = ({ previous, ...old }) => {
+const script = (old, previous) => {
     const history = (previous?.sections ?? []).map((earlier, at) => ({
         ...asVersion(section(earlier), previous.generatedAt, at + 1),
         sectionId: (old.sections[at] ?? earlier).id,
@@ -93,9 +102,9 @@ export const toFormat2 = {
     /** A kind that is not named here needs only its shape's defaults. */
     change: {
         background: (old) => ({ ...old, experience: splitAnswers(old.experience).rest }),
-        outline: withHistory("generatedAt"),
-        script,
-        showNotes: withHistory("updatedAt"),
+        outline: withBothVersions("generatedAt", withHistory),
+        script: withBothVersions("generatedAt", script),
+        showNotes: withBothVersions("updatedAt", withHistory),
     },
     add: (old, current) => {
         const found = [
