@@ -1,11 +1,22 @@
+import { isRunningInExpoGo } from "expo";
 import { Directory, File } from "expo-file-system";
 import { Platform } from "react-native";
+import { remove } from "./diskEntries";
 import { audioFile } from "./takeFiles";
 import { extensionOf, STREAM_EXTENSION } from "./takePaths";
 
 const unusedFile = (folder, name, extension, number = 1) => {
     const file = new File(folder, `${name}${number > 1 ? ` (${number})` : ""}${extension}`);
     return file.exists ? unusedFile(folder, name, extension, number + 1) : file;
+};
+
+/**
+ * A picked folder has a content URI on Android, which expo-file-system can only write in one piece.
+ * react-native-file-access streams to one, and throws on import where it is not linked.
+ */
+const copyToContentUri = async (source, target) => {
+    if (isRunningInExpoGo()) return target.write(await source.bytes());
+    return require("react-native-file-access").FileSystem.cp(source.uri, target.uri);
 };
 
 /** Copies a take to a folder that the host picks. Resolves with false if they pick none. */
@@ -15,13 +26,18 @@ export const copyAudioOut = async (fileUri, name) => {
     });
     if (!folder) return false;
     const extension = extensionOf(fileUri);
-    if (Platform.OS === "android") {
-        // A picked folder has a content URI there, which `copy` refuses.
-        const type = extension === STREAM_EXTENSION ? "audio/aac" : "audio/mp4";
-        const bytes = await audioFile(fileUri).bytes();
-        folder.createFile(name + extension, type).write(bytes);
-    } else {
-        audioFile(fileUri).copy(unusedFile(folder, name, extension));
+    const type = extension === STREAM_EXTENSION ? "audio/aac" : "audio/mp4";
+    const isAndroid = Platform.OS === "android";
+    const source = audioFile(fileUri);
+    const target = isAndroid
+        ? folder.createFile(name + extension, type)
+        : unusedFile(folder, name, extension);
+    try {
+        await (isAndroid ? copyToContentUri(source, target) : source.copy(target));
+    } catch (error) {
+        // Half a take would pass for a whole one.
+        remove(target);
+        throw error;
     }
     return true;
 };

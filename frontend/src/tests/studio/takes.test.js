@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
 import { playableMs } from "../mocks/audio/audioBytes";
 import { audioFiles, device } from "../mocks/audio/device";
 import { disk } from "../mocks/disk";
@@ -134,7 +135,20 @@ test("a take is copied to the picked folder, and never over an earlier copy", as
         2000, 2000,
     ]);
 
-    refuse("copy", "create");
+    refuse("copy");
     await tap(studio.copyOut(FIRST));
     expectNotice("notCopied");
+    expect(copies()).toHaveLength(2);
+});
+
+test("a copy does not pass through JavaScript's memory, except in Android's Expo Go", async () => {
+    device.largestRead = 0;
+    await tap(studio.copyOut(FIRST));
+    expectNotice("copied");
+    expect(device.largestRead).toBe(0);
+
+    device.isExpoGo = true;
+    await tap(studio.copyOut(FIRST));
+    expectNotice("copied");
+    expect(device.largestRead > 0).toBe(Platform.OS === "android");
 });

@@ -8,6 +8,7 @@ const fresh = () => ({
     /** The most bytes that one call has read into JavaScript. */
     largestRead: 0,
     openHandles: 0,
+    isExpoGo: false,
     cancelsPicker: false,
     microphoneGranted: true,
     microphoneBusy: false,

@@ -1,5 +1,10 @@
 jest.mock("expo-av", () => require("./expoAv"));
 jest.mock("expo-file-system", () => require("./expoFileSystem"));
+jest.mock("react-native-file-access", () => require("./fileAccess"), { virtual: true });
+jest.mock("expo/src/environment/ExpoGo", () => ({
+    ...jest.requireActual("expo/src/environment/ExpoGo"),
+    isRunningInExpoGo: () => require("./device").device.isExpoGo,
+}));
 jest.mock("expo-keep-awake", () => {
     const { device } = require("./device");
     return {
