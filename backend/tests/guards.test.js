@@ -50,8 +50,9 @@ test("text at its limit is taken, counting an emoji and a CRLF as one", async (t
 });
 
 test("a request with every field at its limit fits, in the characters that take most bytes", () => {
-    for (const unit of ["\u0001", "\ud83d", "😭", "字\r\n"]) {
-        for (const [name, request] of fullRequests(unit)) {
+    for (const unit of ["\u0001", "\ud83d", "😭", "\r\n"]) {
+        const text = (max) => `字${unit.repeat(max - 1)}`;
+        for (const [name, request] of fullRequests(text)) {
             assert.ok(CALLS[name].request.safeParse(request).success);
             assert.ok(Buffer.byteLength(JSON.stringify(request)) <= BODY_LIMIT_BYTES);
         }

@@ -1,7 +1,7 @@
-import { readConfig, serveRelay, SettingsError } from "@youliao/relay";
+import { readConfig, serveRelay } from "@youliao/relay";
 import { startAppServer } from "./appServer.js";
-import { LaunchError } from "./errors.js";
 import { chooseMode } from "./mode.js";
+import { explainSettings } from "./model.js";
 import { chooseLanAddress, ensurePortFree, planAddresses } from "./network.js";
 import { succeeded } from "./processes.js";
 
@@ -47,8 +47,4 @@ const serve = async (options, env) => {
 };
 
 /** Runs the relay in this process and the app's server in a child, until either ends. */
-export const launch = (options, env) =>
-    serve(options, env).catch((error) => {
-        if (!(error instanceof SettingsError)) throw error;
-        throw new LaunchError(`Check the settings in .env:\n${error.message}`);
-    });
+export const launch = (options, env) => serve(options, env).catch(explainSettings);

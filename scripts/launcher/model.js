@@ -1,6 +1,6 @@
 import { statSync } from "node:fs";
 import path from "node:path";
-import { createChatModel, readModelConfig } from "@youliao/relay";
+import { createChatModel, readModelConfig, SettingsError } from "@youliao/relay";
 import { openEmbeddedModel } from "../embedded/index.js";
 import { locateDefaultWeights } from "../embedded/weights.js";
 import { LaunchError } from "./errors.js";
@@ -10,6 +10,12 @@ const ENDPOINT_SETTINGS = ["MODEL_BASE_URL", "MODEL_NAME", "MODEL_API_KEY"];
 
 /** Calls take turns, so one can wait in silence behind a whole script. */
 const EMBEDDED_TIMEOUT_SECONDS = "3600";
+
+/** For `catch`: a bad setting is printed as its message, and anything else as it is. */
+export const explainSettings = (error) => {
+    if (!(error instanceof SettingsError)) throw error;
+    throw new LaunchError(`Check the settings in .env:\n${error.message}`);
+};
 
 const namedWeights = (name) => {
     const file = path.resolve(ROOT, name);

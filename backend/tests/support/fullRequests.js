@@ -1,17 +1,14 @@
-import { countTyped, LIMITS } from "@youliao/contract";
+import { LIMITS } from "@youliao/contract";
 
 const times = (length, make) => Array.from({ length }, (_, index) => make(index));
 
 /**
  * One `[call, request]` of each kind, with every field at its limit.
  *
- * @param {string} unit Repeated to fill each text.
- * @param {object} [shape]
- * @param {string} [shape.lead] Begins each text.
- * @param {number} [shape.pieces] How many sections or notes share a limit, at most.
+ * @param {(max: number) => string} text Makes a text of that many characters.
+ * @param {number} [pieces] How many sections or notes share a limit, at most.
  */
-export const fullRequests = (unit, { lead = "", pieces = Infinity } = {}) => {
-    const text = (max) => lead + unit.repeat((max - countTyped(lead)) / countTyped(unit));
+export const fullRequests = (text, pieces = Infinity) => {
     const shared = (most, make) => {
         const count = Math.min(most, pieces);
         return times(count, () => make((max) => text(Math.floor(max / count))));

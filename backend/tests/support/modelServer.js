@@ -27,26 +27,26 @@ export const startModelServer = async ({ reply = () => {}, pace } = {}) => {
 
     const stream = async (response, answer, call) => {
         const { text = "", reasoning = "", finishReason = "stop", delta, error, hang } = answer;
-        const deltas = [
-            ...tokensOf(reasoning).map((token) => ({ reasoning_content: token })),
-            ...tokensOf(text).map((content) => ({ content })),
-        ];
+        const thoughts = tokensOf(reasoning);
+        const tokens = [...thoughts, ...tokensOf(text)];
         const send = (choices, usage) =>
             response.write(`data: ${JSON.stringify({ choices, usage })}\n\n`);
         response.writeHead(200, { "content-type": "text/event-stream" });
         const start = performance.now() + (pace?.firstTokenMs ?? 0);
-        for (const [index, token] of deltas.entries()) {
+        for (const [index, token] of tokens.entries()) {
             const wait = pace
                 ? start + (index * 1000) / pace.tokensPerSecond - performance.now()
                 : 0;
             if (wait > 0) await sleep(wait);
             if (response.destroyed) return;
-            send([{ delta: token }]);
+            send([
+                { delta: { [index < thoughts.length ? "reasoning_content" : "content"]: token } },
+            ]);
         }
         if (hang) return;
         if (error) response.write(`data: ${JSON.stringify({ error })}\n\n`);
         if (finishReason) send([{ delta: delta ?? {}, finish_reason: finishReason }]);
-        const usage = { prompt_tokens: answer.promptTokens, completion_tokens: deltas.length };
+        const usage = { prompt_tokens: answer.promptTokens, completion_tokens: tokens.length };
         if (call.body.stream_options?.include_usage) send([], usage);
         response.end("data: [DONE]\n\n");
     };
