@@ -3,7 +3,7 @@ import { PassThrough } from "node:stream";
 import { CALLS, errorReply, NDJSON, streamLine } from "@youliao/contract";
 import { RelayError } from "../errors.js";
 import { reportFailure } from "./failures.js";
-import { guardValueCount } from "./guards.js";
+import { guardBodies } from "./guards.js";
 import { guardSpending } from "./spending.js";
 
 /**
@@ -60,7 +60,7 @@ const schemaOf = (name, { request, reply }) => {
 /** The five generation calls, each served by the writer's method of the same name. */
 export const draftingRouter = async (app, { config, writer, log }) => {
     await guardSpending(app, config, log);
-    app.addHook("preValidation", guardValueCount);
+    guardBodies(app);
 
     for (const [name, call] of Object.entries(CALLS)) {
         app.post(call.path, { schema: schemaOf(name, call) }, (request, reply) => {

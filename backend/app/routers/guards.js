@@ -17,14 +17,24 @@ export const guardOrigins = async (app, { allowedOrigins }) => {
     });
 };
 
-/** Validation describes every bad item, which for a list of a million would hold everyone up. */
-export const guardValueCount = async ({ body }) => {
-    const values = [body];
-    for (const value of values) {
-        if (typeof value !== "object" || value === null) continue;
-        const inner = Array.isArray(value) ? value : Object.values(value);
-        if (values.length + inner.length > MOST_VALUES)
-            throw new RelayError("invalid_request", { message: "body: has too many items" });
-        values.push(...inner);
+/** Counts what begins a value in JSON text, outside its strings. */
+const hasTooManyValues = (json) => {
+    let values = 0;
+    let isInString = false;
+    for (let at = 0; at < json.length && values <= MOST_VALUES; at += 1) {
+        const char = json[at];
+        if (char === '"') isInString = !isInString;
+        else if (char === "\\") at += 1;
+        else if (!isInString && (char === "," || char === "[" || char === "{")) values += 1;
     }
+    return values > MOST_VALUES;
+};
+
+/** Parsing and validating a body of a million tiny values would hold everyone up. */
+export const guardBodies = (app) => {
+    const parse = app.getDefaultJsonParser("error", "error");
+    app.addContentTypeParser("application/json", { parseAs: "string" }, (request, json, done) => {
+        if (!hasTooManyValues(json)) return parse(request, json, done);
+        return done(new RelayError("invalid_request", { message: "body: has too many items" }));
+    });
 };

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { RelayError } from "../errors.js";
 import { readBrief } from "./brief.js";
 import { checkScript } from "./check/check.js";
@@ -35,7 +36,9 @@ export const createWriter = (model, { maxModelCalls, timeoutMs }) => {
             const inTurn = (work, until) => takeTurn(() => counted(work), until);
             const ask = createAsker(model, { inTurn, timeoutMs, onProgress });
             try {
-                return await step(request, { ask, signal, emit, brief: readBrief(request) });
+                const brief = readBrief(request);
+                await letOthersRun();
+                return await step(request, { ask, signal, emit, brief });
             } catch (error) {
                 if (error instanceof RelayError) error.isFree = paidCalls === 0;
                 throw error;

@@ -1,9 +1,13 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { countSpoken } from "@youliao/contract";
 import { jsonrepair } from "jsonrepair";
 import { z } from "zod";
 import { RelayError } from "../../errors.js";
 import { createAnswerReader } from "./reasoning.js";
 import { watchedStream } from "./watch.js";
+
+/** More text than a paced stream delivers at once. Other requests get a turn after reading it. */
+const LONG_CHUNK = 100;
 
 /** English words inside Chinese are fine: it is the bulk of the text that must be Han. */
 export const requireChinese = (text) => {
@@ -38,11 +42,13 @@ const toJsonSchema = (schema) => {
  */
 export const createAsker = (model, { inTurn, ...watch }) => {
     const complete = async ({ onChunk, onRestart, ...call }) => {
+        await letOthersRun();
         const reader = createAnswerReader({ onChunk, onRestart });
         let finish;
         for await (const { text, finishReason } of watchedStream(model, call, watch)) {
             finish = finishReason ?? finish;
             if (text) reader.push(text);
+            if (text?.length > LONG_CHUNK) await letOthersRun();
         }
         return { answer: reader.end(), finish };
     };
