@@ -15,7 +15,7 @@ const ADVICE = {
     model_wrong_shape: WEAK_MODEL,
     model_wrong_language: WEAK_MODEL,
     too_large:
-        "Full notes need a context of 32,768 tokens or more: OLLAMA_CONTEXT_LENGTH for Ollama, -c for each of llama.cpp's slots, --max-model-len for vLLM.",
+        "Ordinary briefs need a context of 16,384 tokens, and full notes up to 49,152: OLLAMA_CONTEXT_LENGTH for Ollama, -c for each of llama.cpp's slots, --max-model-len for vLLM.",
 };
 
 /** Failures that every further call would meet too. */
