@@ -14,6 +14,10 @@ export const typeInSection = scriptAction(withTypedBody);
 export const takeRewrite = scriptAction(withRewriteTaken);
 export const declineRewrite = scriptAction(withoutRewrite);
 
+export const typeInstruction = scriptAction((script, sectionId, instruction) =>
+    changeSection(script, sectionId, (section) => ({ ...section, instruction })),
+);
+
 export const confirmNumber = scriptAction((script, sectionId, quote) =>
     changeSection(script, sectionId, (section) => withNumberConfirmed(section, quote)),
 );

@@ -1,5 +1,3 @@
-import { minutesToRead } from "@youliao/contract";
-
 const twoDigits = (number) => String(number).padStart(2, "0");
 
 /** A duration as 04:07, or 1:04:07 from an hour on. */
@@ -27,7 +25,3 @@ export const formatMoment = (iso, strings, now = new Date()) => {
 
 /** A whole number with thousands separators. */
 export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ",");
-
-/** The minutes that a count of spoken units takes to read, to one decimal place. */
-export const formatMinutes = (count) =>
-    String(count ? Math.max(0.1, Math.round(minutesToRead(count) * 10) / 10) : 0);

@@ -53,6 +53,7 @@ export const RECORDS = {
         shape: outlineShape,
     },
     partialScript: { isGroup: true, isQuiet: true, shape: partialScriptShape },
+    pastedScript: { isGroup: true, isQuiet: true, shape: z.object({ text }) },
     script: {
         isGroup: true,
         screen: "script",

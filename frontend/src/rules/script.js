@@ -32,9 +32,3 @@ export const withTypedBody = (script, id, body) =>
         isEdited: true,
         modelBody: section.modelBody ?? section.body,
     }));
-
-export const totalCount = (script) =>
-    script.sections.reduce((total, { charCount }) => total + charCount, 0);
-
-export const scriptAsText = (script) =>
-    script.sections.map(({ heading, body }) => `${heading}\n\n${body.trim()}`).join("\n\n\n");

@@ -19,7 +19,9 @@ export const verdictOf = (script) =>
 
 export const judgedOf = (sections) => sections.map(({ id, body }) => ({ id, body }));
 
-const isSamePassage = (a, b) => a.quote === b.quote && a.replacement === b.replacement;
+/** One that quotes nothing goes by its reason. */
+export const isSamePassage = (a, b) =>
+    a.quote === b.quote && a.replacement === b.replacement && (a.quote || a.reason === b.reason);
 
 /** What a review says of one section. A passage that the host has dealt with stays so. */
 export const findingsFor = (section, { check, judged }) => {

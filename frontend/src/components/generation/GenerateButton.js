@@ -30,7 +30,7 @@ const GenerateButton = ({
     );
     const hasHint = !onlyOpens && !hidesAllowance && (!isFree || !isOnline);
     const button = onlyOpens
-        ? { ...props, icon: "arrow-forward", label: work.open(groups[group]), onPress }
+        ? { icon: "arrow-forward", ...props, label: work.open(groups[group]), onPress }
         : { icon: "sparkles", disabled: !isOnline || isBusy, onPress, ...props };
 
     if (props.variant === "compact") {

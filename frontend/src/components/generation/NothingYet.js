@@ -10,7 +10,7 @@ import GenerateButton from "./GenerateButton";
 import WorkScreen from "./WorkScreen";
 
 /** The screen of work that has not been generated, leading to the `source` if that is missing too. */
-const NothingYet = ({ episodeId, group, source }) => {
+const NothingYet = ({ episodeId, group, source, children }) => {
     const strings = useStrings();
     const { emptyTitle, emptyMessage, workingTitle, generate } = strings[group];
     const hasSource = useRecord(episodeId, source, Boolean) || source === "background";
@@ -33,6 +33,7 @@ const NothingYet = ({ episodeId, group, source }) => {
                 title={isRunning ? workingTitle : emptyTitle}
                 message={isRunning ? strings.generation.mayLeave : emptyMessage}
             />
+            {children}
         </WorkScreen>
     );
 };

@@ -1,9 +1,10 @@
+import { View } from "react-native";
 import { deleteWork } from "../../actions/deletion";
 import { askToDelete } from "../../context/useDialogStore";
 import { useRecord } from "../../hooks/useEpisode";
 import { groupOf, useFailure, useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
-import IconButton from "../ui/IconButton";
+import Button from "../ui/Button";
 import Screen from "../ui/Screen";
 import HistoryButton from "./HistoryButton";
 import JobFailure from "./JobFailure";
@@ -11,7 +12,8 @@ import JobProgress from "./JobProgress";
 
 /**
  * The frame of a screen for generated work: the outline, the script or the show notes. It adds
- * deleting and restoring, and gives the footer over to the group's job while one runs or has failed.
+ * restoring and deleting at the page's end, far from Copy, and gives the footer over to the group's
+ * job while one runs or has failed.
  */
 const WorkScreen = ({ episodeId, group, actions, footer, children }) => {
     const { groups, work } = useStrings();
@@ -33,24 +35,20 @@ const WorkScreen = ({ episodeId, group, actions, footer, children }) => {
 
     const isAtRest = exists && !isRunning;
     return (
-        <Screen
-            title={name}
-            footer={currentFooter()}
-            actions={
-                isAtRest && (
-                    <>
-                        {actions}
-                        <IconButton
-                            icon="trash-outline"
-                            label={work.delete(name)}
-                            onPress={remove}
-                        />
-                    </>
-                )
-            }
-        >
+        <Screen title={name} footer={currentFooter()} actions={actions}>
             {children}
-            {isAtRest && <HistoryButton episodeId={episodeId} group={group} />}
+            {isAtRest && (
+                <View>
+                    <HistoryButton episodeId={episodeId} group={group} />
+                    <Button
+                        variant="quiet"
+                        tone="danger"
+                        icon="trash-outline"
+                        label={work.delete(name)}
+                        onPress={remove}
+                    />
+                </View>
+            )}
         </Screen>
     );
 };

@@ -10,6 +10,7 @@ import { kindsWith } from "../../rules/records";
 import GenerateButton from "../generation/GenerateButton";
 import JobProgress from "../generation/JobProgress";
 import OpenStudioButton from "../OpenStudioButton";
+import PasteButton from "../script/PasteButton";
 import StageBadge from "../StageBadge";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
@@ -70,6 +71,7 @@ const Hub = ({ episodeId }) => {
                     <HubRow key={group} episodeId={episodeId} group={group} />
                 ))}
             </View>
+            {!episode.groups.includes("script") && <PasteButton episodeId={episodeId} />}
         </Screen>
     );
 };

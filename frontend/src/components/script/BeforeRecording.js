@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { confirmNumber } from "../../actions/scriptEdits";
 import { getRecord } from "../../context/useRecordsStore";
 import { useRecord } from "../../hooks/useEpisode";
@@ -11,7 +11,9 @@ import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Heading from "../ui/Heading";
 import Icon from "../ui/Icon";
+import Touchable from "../ui/Touchable";
 import { MARK_TONES } from "./marks";
+import { usePlaces } from "./places";
 
 const SHOWN_AT_FIRST = 3;
 const ICONS = { placeholder: "create-outline", number: "help-circle-outline" };
@@ -25,25 +27,25 @@ const pickItems = (script) =>
     );
 
 /** The placeholders to fill and numbers to confirm. Each leads to its place, and goes when fixed. */
-const BeforeRecording = ({ episodeId, onShow }) => {
+const BeforeRecording = ({ episodeId }) => {
     const { outline, review } = useStrings();
     const items = JSON.parse(useRecord(episodeId, "script", pickItems));
     const [isExpanded, setIsExpanded] = useState(false);
+    const places = usePlaces();
     if (!items.length) return null;
 
     const renderItem = ({ kind, text, at, index }) => {
         const section = () => getRecord(episodeId, "script").sections[at];
         const show = () => {
             const start = looseEnds(section())[index]?.start ?? 0;
-            onShow(section().id, start, start + text.length);
+            places.visit(section().id, (card) => card.select(start, start + text.length));
         };
         return (
             <View
                 key={`${at}/${index}`}
                 className="flex-row items-center gap-2 border-t border-divider"
             >
-                <Pressable
-                    role="button"
+                <Touchable
                     onPress={show}
                     className="flex-1 flex-row items-center gap-3 py-2 active:opacity-70"
                 >
@@ -57,7 +59,7 @@ const BeforeRecording = ({ episodeId, onShow }) => {
                     {kind === "placeholder" && (
                         <Icon name="chevron-forward" tone="muted" size={16} />
                     )}
-                </Pressable>
+                </Touchable>
                 {kind === "number" && (
                     <Button
                         variant="compact"

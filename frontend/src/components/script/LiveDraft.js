@@ -1,31 +1,37 @@
-import { countSpoken } from "@youliao/contract";
+import { withFixedLines } from "@youliao/contract";
 import { useEffect } from "react";
 import { useJob } from "../../hooks/useJob";
-import Card from "../ui/Card";
 import { usePage } from "../ui/ScrollingPage";
-import LiveText from "./LiveText";
-import SectionHeader from "./SectionHeader";
+import DraftSection from "./DraftSection";
+import FixedLineCard from "./FixedLineCard";
 
-const LiveSection = ({ episodeId, index, heading }) => {
-    const text = useJob(episodeId, ({ liveText }) => liveText[index]) ?? "";
-    return (
-        <Card className="gap-3">
-            <SectionHeader position={index + 1} heading={heading} count={countSpoken(text)} />
-            <LiveText text={text} />
-        </Card>
-    );
-};
+const lastBegun = (liveText) => Math.max(0, ...Object.keys(liveText).filter((at) => liveText[at]));
 
-/** A whole script as it is being written, all of its sections at once. */
+const LiveSection = ({ episodeId, order, heading }) => (
+    <DraftSection
+        order={order}
+        heading={heading}
+        body={useJob(episodeId, ({ liveText }) => liveText[order])}
+        isArriving={useJob(episodeId, ({ liveText }) => lastBegun(liveText) === order)}
+    />
+);
+
+/** A script as it is written from top to bottom. The page stays where the host is reading. */
 const LiveDraft = ({ episodeId }) => {
     const page = usePage();
-    const outline = useJob(episodeId, ({ request }) => request.outline);
+    const request = useJob(episodeId, (job) => job.request);
 
     useEffect(() => page.toTop(), [page]);
 
-    return outline?.sections.map(({ heading }, index) => (
-        <LiveSection key={index} episodeId={episodeId} index={index} heading={heading} />
-    ));
+    if (!request?.outline) return null;
+    const sections = request.outline.sections.map(({ heading }, order) => ({ heading, order }));
+    return withFixedLines(sections, request.background).map(({ fixed, ...section }) =>
+        fixed ? (
+            <FixedLineCard key={fixed} episodeId={episodeId} name={fixed} isReadOnly />
+        ) : (
+            <LiveSection key={section.order} episodeId={episodeId} {...section} />
+        ),
+    );
 };
 
 export default LiveDraft;

@@ -3,12 +3,12 @@ import { View } from "react-native";
 import { modelSection } from "../../rules/script";
 import MarkedText from "./MarkedText";
 
-/** Text that is still being written, with grey lines where more is to come. */
-const LiveText = ({ text }) => (
+/** A model's text, with grey lines where more is to come. */
+const LiveText = ({ text, isArriving = true }) => (
     <View className="gap-3">
         {text ? <MarkedText section={modelSection({ body: text.trimEnd() })} /> : null}
-        {!text && <View className="mt-2 h-3 rounded-full bg-panel" />}
-        <View className="mb-1 h-3 w-2/3 rounded-full bg-panel" />
+        {isArriving && !text && <View className="mt-2 h-3 rounded-full bg-divider" />}
+        {isArriving && <View className="mb-1 h-3 w-2/3 rounded-full bg-divider" />}
     </View>
 );
 

@@ -1,55 +1,76 @@
-import { isFilled, LIMITS } from "@youliao/contract";
-import { Pressable, View } from "react-native";
+import { isApplicable, isFilled, LIMITS } from "@youliao/contract";
+import { View } from "react-native";
+import { applyEdit, dismissPassage } from "../../actions/lineEdits";
 import { useAnswer } from "../../hooks/useAnswer";
 import { useStrings } from "../../hooks/useStrings";
+import GenerateButton from "../generation/GenerateButton";
 import AppText from "../ui/AppText";
-import Badge from "../ui/Badge";
+import Button from "../ui/Button";
 import TextField from "../ui/TextField";
+import Finding from "./Finding";
+import { Change } from "./MarkedText";
 
-const TONES = { invented: "danger", avoid: "danger", missing: "warning" };
-
-const Answer = ({ episodeId, question }) => {
+/** The answer is saved as it is typed, in a record of its own that outlives the passage. */
+const Question = ({ episodeId, section, question }) => {
     const { review } = useStrings();
+    const answer = useAnswer(episodeId, question, section.heading || undefined);
     return (
-        <TextField
-            label={review.answerTo(question)}
-            isLabelHidden
-            multiline
-            placeholder={review.answerExample}
-            max={LIMITS.answer}
-            {...useAnswer(episodeId, question)}
-        />
+        <>
+            <AppText variant="strong">{question}</AppText>
+            <TextField
+                label={review.answerTo(question)}
+                isLabelHidden
+                multiline
+                placeholder={review.answerExample}
+                max={LIMITS.answer}
+                {...answer}
+            />
+            {isFilled(answer.value) && (
+                <>
+                    <AppText variant="caption" tone="muted">
+                        {review.answered}
+                    </AppText>
+                    <GenerateButton
+                        variant="compact"
+                        hidesAllowance
+                        task={{ episodeId, kind: "section", sectionId: section.id }}
+                        label={review.rewriteWithAnswer}
+                    />
+                </>
+            )}
+        </>
     );
 };
 
-/** What the check said about one passage: the quote, why, and the question that would fix it. */
-const PassageCard = ({ episodeId, passage, onShow }) => {
+/** What the check said about one passage. Unless it `isPlaced` under its quote, it shows that. */
+const PassageCard = ({ episodeId, section, passage, isPlaced, ref }) => {
     const { review } = useStrings();
-    const { kind = "generic", quote, reason, question } = passage;
+    const { quote, replacement, reason, question } = passage;
+    const isEdit = isApplicable(section.body, passage);
     return (
-        <View className="gap-2 rounded-card bg-panel p-3">
-            <View className="flex-row">
-                <Badge label={review.kinds[kind]} tone={TONES[kind] ?? "generation"} />
-            </View>
-            {quote ? (
-                <Pressable
-                    role="button"
-                    aria-label={review.showInText(quote)}
-                    onPress={onShow}
-                    className="min-h-11 justify-center border-l-2 border-generation pl-3 active:opacity-70"
-                >
-                    <AppText tone="soft">{`「${quote}」`}</AppText>
-                </Pressable>
+        <View ref={ref} collapsable={false} className="gap-2 rounded-card bg-panel p-3">
+            <Finding passage={passage} />
+            {!isPlaced && quote ? (
+                <AppText tone="soft">{isEdit ? <Change passage={passage} /> : quote}</AppText>
             ) : null}
-            <AppText variant="caption" tone="muted">
-                {reason}
-            </AppText>
-            {isFilled(question) && (
-                <>
-                    <AppText variant="strong">{question}</AppText>
-                    <Answer episodeId={episodeId} question={question} />
-                </>
-            )}
+            {isFilled(question) && <Question {...{ episodeId, section, question }} />}
+            <View className="flex-row flex-wrap justify-end gap-2">
+                <Button
+                    variant="quiet"
+                    label={review.dismiss}
+                    aria-label={review.dismissWhat(quote || reason)}
+                    onPress={() => dismissPassage(episodeId, section.id, passage)}
+                />
+                {isEdit && (
+                    <Button
+                        variant="compact"
+                        icon="checkmark"
+                        label={review.apply}
+                        aria-label={review.applyWhat(quote, replacement)}
+                        onPress={() => applyEdit(episodeId, section.id, passage)}
+                    />
+                )}
+            </View>
         </View>
     );
 };

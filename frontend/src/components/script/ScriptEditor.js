@@ -1,60 +1,33 @@
-import { useState } from "react";
-import { restorePreviousScript } from "../../actions/versions";
-import { getRecord } from "../../context/useRecordsStore";
-import { useRecord } from "../../hooks/useEpisode";
-import { useJob } from "../../hooks/useJob";
-import { useSectionIds } from "../../hooks/useSections";
-import { useStrings } from "../../hooks/useStrings";
-import { standingPassages } from "../../rules/review";
-import { hasPreviousScript } from "../../rules/scriptVersions";
-import GenerateButton from "../generation/GenerateButton";
-import Button from "../ui/Button";
+import { FIXED_LINES } from "@youliao/contract";
+import { useShallow } from "zustand/react/shallow";
+import { getReadingOrder } from "../../hooks/useReadingOrder";
+import { useWatched } from "../../hooks/useWatched";
 import BeforeRecording from "./BeforeRecording";
+import FixedLineCard from "./FixedLineCard";
+import Place from "./Place";
+import ScriptActions from "./ScriptActions";
+import ScriptNotices from "./ScriptNotices";
 import ScriptSummary from "./ScriptSummary";
 import SectionCard from "./SectionCard";
 
 /** The script to edit. Each part reads its own slice, so a keystroke redraws only its section. */
 const ScriptEditor = ({ episodeId }) => {
-    const { script, showNotes, work } = useStrings();
-    const ids = useSectionIds(episodeId, "script");
-    const hasPrevious = useRecord(episodeId, "script", (data) => data && hasPreviousScript(data));
-    const isBusy = useJob(episodeId, Boolean);
-    const [handles] = useState(() => new Map());
-
-    const openPassages = () =>
-        getRecord(episodeId, "script")
-            .sections.filter((section) => standingPassages(section).length)
-            .forEach(({ id }, index) => handles.get(id).openPassages(index === 0));
-
+    const ids = useWatched(useShallow(() => getReadingOrder(episodeId).map(({ id }) => id)));
     return (
         <>
-            <ScriptSummary episodeId={episodeId} onOpenPassages={openPassages} />
-            <BeforeRecording
-                episodeId={episodeId}
-                onShow={(id, start, end) => handles.get(id).select(start, end)}
-            />
-            {ids.map((id) => (
-                <SectionCard key={id} episodeId={episodeId} sectionId={id} handles={handles} />
-            ))}
-            <GenerateButton
-                variant="secondary"
-                task={{ episodeId, kind: "showNotes", opensResult: true }}
-                label={showNotes.generate}
-            />
-            <GenerateButton
-                variant="secondary"
-                icon="refresh"
-                task={{ episodeId, kind: "script" }}
-                label={script.regenerateAll}
-            />
-            {hasPrevious && !isBusy && (
-                <Button
-                    variant="quiet"
-                    icon="arrow-undo"
-                    label={work.restore}
-                    onPress={() => restorePreviousScript(episodeId)}
-                />
+            <Place id="summary" className="gap-4">
+                <ScriptSummary episodeId={episodeId} />
+                <ScriptNotices episodeId={episodeId} />
+                <BeforeRecording episodeId={episodeId} />
+            </Place>
+            {ids.map((id) =>
+                FIXED_LINES.includes(id) ? (
+                    <FixedLineCard key={id} episodeId={episodeId} name={id} />
+                ) : (
+                    <SectionCard key={id} episodeId={episodeId} sectionId={id} />
+                ),
             )}
+            <ScriptActions episodeId={episodeId} />
         </>
     );
 };

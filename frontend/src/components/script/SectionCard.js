@@ -1,76 +1,85 @@
-import { countSpoken } from "@youliao/contract";
-import { memo, useCallback, useEffect, useImperativeHandle, useRef } from "react";
-import { getRecord } from "../../context/useRecordsStore";
+import { memo, useEffect, useRef, useState } from "react";
+import { View } from "react-native";
 import { useJob } from "../../hooks/useJob";
 import { useSection } from "../../hooks/useSections";
-import { findSection } from "../../rules/script";
-import Card from "../ui/Card";
-import { usePage } from "../ui/ScrollingPage";
-import RewriteChoice from "./RewriteChoice";
+import { useStrings } from "../../hooks/useStrings";
+import { standingPassages } from "../../rules/review";
+import Button from "../ui/Button";
+import LiveText from "./LiveText";
+import Place from "./Place";
+import RewritePanel from "./RewritePanel";
 import SectionEditor from "./SectionEditor";
 import SectionHeader from "./SectionHeader";
+import SectionMenu from "./SectionMenu";
 import SectionReview from "./SectionReview";
 
-/** One section of the script. It enters `{select, openPassages}` in `handles` under its id. */
-const SectionCard = ({ episodeId, sectionId, handles }) => {
+/**
+ * One section of the script. While the check has something to say about it, its text is shown with
+ * those suggestions in place, until the host turns to typing there.
+ */
+const SectionCard = ({ episodeId, sectionId }) => {
+    const { review } = useStrings();
     const section = useSection(episodeId, "script", sectionId);
-    const liveText = useJob(episodeId, (job) => job.liveText[sectionId]);
-    const isRegenerating = useJob(episodeId, ({ task }) => task.sectionId === sectionId);
-    const page = usePage();
-    const card = useRef(null);
-    const editor = useRef(null);
-    const review = useRef(null);
+    const autoRewrite = useJob(episodeId, ({ step, liveText }) =>
+        step === "rewrite" ? liveText[sectionId] : undefined,
+    );
+    const isCheckAsked = useJob(episodeId, ({ task }) => task.kind === "check");
+    const [isEditing, setIsEditing] = useState(false);
+    // What a visitor came for. It is done once the text that it needs is drawn.
+    const [errand, setErrand] = useState(null);
+    const text = useRef(null);
 
-    // The button is at the section's end, but the new text starts at its top.
     useEffect(() => {
-        if (isRegenerating) page.reveal(card.current);
-    }, [isRegenerating, page]);
-
-    const register = useCallback(
-        (handle) => void handles.set(sectionId, handle),
-        [handles, sectionId],
-    );
-    useImperativeHandle(
-        register,
-        () => ({
-            select: (start, end) => editor.current.select(start, end),
-            openPassages: (isRevealed) => review.current.open(isRevealed),
-        }),
-        [],
-    );
-
-    const showQuote = useCallback(
-        (quote) => {
-            const start = findSection(getRecord(episodeId, "script"), sectionId).body.indexOf(
-                quote,
-            );
-            editor.current.select(start, start + quote.length);
-        },
-        [episodeId, sectionId],
-    );
+        if (isCheckAsked) setIsEditing(false);
+    }, [isCheckAsked]);
+    useEffect(() => {
+        if (text.current) errand?.run(text.current);
+    }, [errand]);
 
     if (!section) return null;
+    const count = standingPassages(section).length;
+    const turnTo = (isToEdit, run) => {
+        setIsEditing(isToEdit);
+        setErrand({ run });
+    };
+    const offers = {
+        select: (start, end) => turnTo(true, (editor) => editor.select(start, end)),
+        review: () => turnTo(false, (view) => view.showFirst?.()),
+    };
+
+    const renderText = () => {
+        const props = { ref: text, episodeId, section };
+        if (autoRewrite !== undefined && !isEditing) return <LiveText text={autoRewrite} />;
+        if (count && !isEditing) return <SectionReview {...props} onEdit={offers.select} />;
+        return <SectionEditor {...props} onFocus={() => setIsEditing(true)} />;
+    };
+
     return (
-        <Card ref={card} collapsable={false} className="gap-3">
+        <Place id={sectionId} offers={offers} className="gap-3 rounded-card bg-card p-4">
             <SectionHeader
-                position={section.order + 1}
+                order={section.order}
                 heading={section.heading}
-                count={liveText ? countSpoken(liveText) : section.charCount}
-            />
-            <SectionEditor
-                ref={editor}
-                episodeId={episodeId}
-                sectionId={sectionId}
-                liveText={liveText}
-            />
-            <RewriteChoice episodeId={episodeId} sectionId={sectionId} />
-            <SectionReview
-                ref={review}
-                episodeId={episodeId}
-                sectionId={sectionId}
-                onShowQuote={showQuote}
-            />
-        </Card>
+                count={section.charCount}
+            >
+                <SectionMenu episodeId={episodeId} sectionId={sectionId} order={section.order} />
+            </SectionHeader>
+            <View className="border-t border-divider pt-3">{renderText()}</View>
+            {count > 0 && (
+                <Button
+                    variant="quiet"
+                    tone="generation"
+                    icon={isEditing ? "color-wand-outline" : "create-outline"}
+                    label={isEditing ? review.seePassages(count) : review.editMyself}
+                    onPress={
+                        isEditing
+                            ? offers.review
+                            : () => offers.select(section.body.length, section.body.length)
+                    }
+                    className="-my-2 -ml-2 self-start"
+                />
+            )}
+            <RewritePanel episodeId={episodeId} sectionId={sectionId} />
+        </Place>
     );
 };
 

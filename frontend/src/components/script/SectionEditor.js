@@ -3,28 +3,24 @@ import { View } from "react-native";
 import { typeInSection } from "../../actions/scriptEdits";
 import { getRecord } from "../../context/useRecordsStore";
 import { useField } from "../../hooks/useField";
-import { useSection } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";
 import { looseEnds, standingPassages } from "../../rules/review";
 import { findSection } from "../../rules/script";
 import PlainInput from "../ui/PlainInput";
 import { usePage } from "../ui/ScrollingPage";
-import LiveText from "./LiveText";
 import MarkedText from "./MarkedText";
 
 const hasMarks = (section) => looseEnds(section).length + standingPassages(section).length > 0;
 
 /**
- * A section's text. An input can't colour parts of its text, so at rest a marked copy lies over
- * it and lets taps through. While `liveText` is arriving that is shown instead, unless the host is
- * already typing here. The ref has `select(start, end)`.
+ * A section's text to type in. An input can't colour parts of its text, so at rest a marked copy
+ * lies over it and lets taps through. The ref has `select(start, end)`.
  */
-const SectionEditor = ({ episodeId, sectionId, liveText, ref }) => {
+const SectionEditor = ({ episodeId, section, onFocus, ref }) => {
     const { script } = useStrings();
-    const section = useSection(episodeId, "script", sectionId);
     const field = useField(
-        () => findSection(getRecord(episodeId, "script"), sectionId)?.body,
-        (body) => typeInSection(episodeId, sectionId, body),
+        () => findSection(getRecord(episodeId, "script"), section.id)?.body,
+        (body) => typeInSection(episodeId, section.id, body),
     );
     const page = usePage();
     const frame = useRef(null);
@@ -40,9 +36,6 @@ const SectionEditor = ({ episodeId, sectionId, liveText, ref }) => {
         },
     }));
 
-    if (!section) return null;
-    if (liveText !== undefined && !isTyping) return <LiveText text={liveText} />;
-
     return (
         <View ref={frame} collapsable={false}>
             <PlainInput
@@ -51,7 +44,10 @@ const SectionEditor = ({ episodeId, sectionId, liveText, ref }) => {
                 placeholder={script.bodyExample}
                 multiline
                 {...field}
-                onFocus={() => setIsTyping(true)}
+                onFocus={() => {
+                    setIsTyping(true);
+                    onFocus();
+                }}
                 onBlur={() => setIsTyping(false)}
                 className="min-h-11 p-0 font-regular"
             />

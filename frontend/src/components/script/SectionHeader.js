@@ -1,23 +1,27 @@
 import { View } from "react-native";
 import { useStrings } from "../../hooks/useStrings";
-import { formatCount, formatMinutes } from "../../rules/formatting";
 import AppText from "../ui/AppText";
+import Length from "./Length";
 
-const SectionHeader = ({ position, heading, count }) => {
-    const { outline, script } = useStrings();
+/** A section's number, its length unless `count` is null, its heading, and `children` at the end. */
+const SectionHeader = ({ order, heading, count, children }) => {
+    const { outline } = useStrings();
     return (
-        <View className="gap-1 border-b border-divider pb-3">
-            <View className="flex-row flex-wrap justify-between gap-x-4">
-                <AppText variant="label" tone="danger">
-                    {outline.section(position)}
-                </AppText>
-                <AppText variant="caption" tone="muted">
-                    {`${script.count(formatCount(count))} · ${script.minutes(formatMinutes(count))}`}
-                </AppText>
+        <View className="flex-row items-start">
+            <View className="flex-1 gap-0.5">
+                <View className="flex-row flex-wrap gap-x-3">
+                    <AppText variant="label" tone="danger">
+                        {outline.section(order + 1)}
+                    </AppText>
+                    {count !== null && <Length count={count} />}
+                </View>
+                {heading ? (
+                    <AppText variant="strong" role="heading" aria-level={2}>
+                        {heading}
+                    </AppText>
+                ) : null}
             </View>
-            <AppText variant="strong" role="heading" aria-level={2}>
-                {heading}
-            </AppText>
+            {children && <View className="-mb-3 -mr-3 -mt-3">{children}</View>}
         </View>
     );
 };

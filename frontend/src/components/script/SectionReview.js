@@ -1,86 +1,73 @@
-import { memo, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { isApplicable } from "@youliao/contract";
+import { Fragment, useImperativeHandle, useRef } from "react";
 import { View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
-import { useRecord } from "../../hooks/useEpisode";
-import { useStrings } from "../../hooks/useStrings";
-import { isStanding } from "../../rules/review";
-import { findSection } from "../../rules/script";
-import GenerateButton from "../generation/GenerateButton";
-import HistoryButton from "../generation/HistoryButton";
-import Button from "../ui/Button";
+import { markedRuns } from "../../rules/review";
+import { reviewBlocks } from "../../rules/reviewBlocks";
+import AppText from "../ui/AppText";
 import { usePage } from "../ui/ScrollingPage";
+import Touchable from "../ui/Touchable";
+import { Change, Runs } from "./MarkedText";
 import PassageCard from "./PassageCard";
 
-/** The section's passages by their stored index, with null for those edited away. */
-const usePassages = (episodeId, sectionId) =>
-    useRecord(
-        episodeId,
-        "script",
-        useShallow((script) => {
-            const section = findSection(script, sectionId);
-            return section?.passages.map((item) => (isStanding(section, item) ? item : null)) ?? [];
-        }),
-    );
+/** Of the text above the first suggestion, about this much stays in view. */
+const CONTEXT_HEIGHT = 160;
 
-/**
- * What lies under a section's text: the check's passages with their questions, and Regenerate
- * section. The ref has `open(isRevealed)`.
- */
-const SectionReview = ({ episodeId, sectionId, onShowQuote, ref }) => {
-    const { review, script } = useStrings();
+const keyOf = ({ quote, replacement, reason }) => JSON.stringify([quote, replacement, reason]);
+
+/** A stretch of the text, with its line edit in place. A tap on it turns to typing there. */
+const Block = ({ body, runs, block: { start, end, passage, at }, onEdit }) => {
+    const stretch = body.slice(start, end);
+    if (!stretch.trim()) return null;
+    const [from, to] = [end - stretch.trimStart().length, start + stretch.trimEnd().length];
+    const isEdit = passage && isApplicable(body, passage);
+    const caret = passage ? at + passage.quote.length : from;
+    return (
+        <Touchable
+            role="none"
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => onEdit(caret, caret)}
+        >
+            <AppText textBreakStrategy="simple">
+                <Runs runs={runs} from={from} to={isEdit ? at : to} />
+                {isEdit && <Change passage={passage} />}
+                {isEdit && <Runs runs={runs} from={caret} to={to} />}
+            </AppText>
+        </Touchable>
+    );
+};
+
+/** A section's text with what the check said under each sentence. The ref has `showFirst()`. */
+const SectionReview = ({ episodeId, section, onEdit, ref }) => {
     const page = usePage();
-    const frame = useRef(null);
-    const passages = usePassages(episodeId, sectionId);
-    const [isOpen, setIsOpen] = useState(false);
-    const [reveals, setReveals] = useState(0);
-    const count = passages.filter(Boolean).length;
-    const task = { episodeId, kind: "section", sectionId };
+    const firstCard = useRef(null);
+    const { blocks, unplaced } = reviewBlocks(section);
+    const runs = markedRuns(section);
+    const first = blocks[0]?.passage ?? unplaced[0];
 
     useImperativeHandle(ref, () => ({
-        open: (isRevealed) => {
-            setIsOpen(true);
-            if (isRevealed) setReveals(reveals + 1);
-        },
+        showFirst: () => page.jumpTo(firstCard.current, CONTEXT_HEIGHT),
     }));
 
-    // After the passages are laid out, since the page may be too short to scroll there before.
-    useEffect(() => {
-        if (reveals) page.reveal(frame.current);
-    }, [page, reveals]);
-
-    const renderPassage = (passage, index) =>
-        passage && (
-            <PassageCard
-                key={index}
-                passage={passage}
-                onShow={() => onShowQuote(passage.quote)}
-                episodeId={episodeId}
-            />
-        );
+    const renderCard = (passage, isPlaced) => (
+        <PassageCard
+            key={keyOf(passage)}
+            ref={passage === first ? firstCard : undefined}
+            {...{ episodeId, section, passage, isPlaced }}
+        />
+    );
 
     return (
-        <View ref={frame} collapsable={false} className="gap-2">
-            {count > 0 && (
-                <Button
-                    variant="quiet"
-                    tone="generation"
-                    icon={isOpen ? "chevron-up" : "chevron-down"}
-                    label={review.passages(count)}
-                    aria-expanded={isOpen}
-                    onPress={() => setIsOpen(!isOpen)}
-                    className="-ml-2 self-start"
-                />
-            )}
-            {isOpen && passages.map(renderPassage)}
-            <GenerateButton variant="compact" task={task} label={script.regenerateSection} />
-            <HistoryButton
-                episodeId={episodeId}
-                group="script"
-                sectionId={sectionId}
-                className="-ml-2 self-start"
-            />
+        <View testID={`review-${section.order + 1}`} className="gap-3">
+            {blocks.map((block) => (
+                <Fragment key={block.passage ? keyOf(block.passage) : "rest"}>
+                    <Block body={section.body} runs={runs} block={block} onEdit={onEdit} />
+                    {block.passage && renderCard(block.passage, true)}
+                </Fragment>
+            ))}
+            {unplaced.map((passage) => renderCard(passage, false))}
         </View>
     );
 };
 
-export default memo(SectionReview);
+export default SectionReview;

@@ -1,8 +1,8 @@
-import { Pressable } from "react-native";
 import { tint } from "../../constants/theme";
 import { useStrings } from "../../hooks/useStrings";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
+import Touchable from "../ui/Touchable";
 
 const LOOKS = {
     passed: { icon: "checkmark-circle", tone: "success" },
@@ -18,7 +18,7 @@ const VerdictChip = ({ status, onPress }) => {
     const { verdicts, review } = useStrings();
     const { icon, tone } = LOOKS[status];
     return (
-        <Pressable
+        <Touchable
             role={onPress ? "button" : undefined}
             focusable={Boolean(onPress)}
             accessibilityHint={onPress ? review.openPassages : undefined}
@@ -31,7 +31,7 @@ const VerdictChip = ({ status, onPress }) => {
                 {verdicts[status]}
             </AppText>
             {onPress && <Icon name="chevron-forward" tone={tone} size={14} />}
-        </Pressable>
+        </Touchable>
     );
 };
 

@@ -7,7 +7,8 @@ const HEADROOM = 96;
 /**
  * The page that a component is in. `reveal(view, fraction)` scrolls to a point that far down the
  * view, and `toTop()` to the start. `revealFirst(occasion, view, fraction)` heeds only the first
- * view that asks on one occasion. `offset()` and `scrollBy(distance)` are for dragging.
+ * view that asks on one occasion. `jumpTo(view, headroom)` goes there at once, and
+ * `offset()` and `scrollBy(distance)` are for dragging.
  */
 export const usePage = () => useContext(PageContext);
 
@@ -32,6 +33,8 @@ const ScrollingPage = ({ children }) => {
             toTop: () => scrollTo(0),
             reveal,
             revealFirst,
+            jumpTo: (view, headroom = 8) =>
+                view?.measureLayout(contentRef.current, (_x, y) => scrollTo(y - headroom, false)),
             offset: () => offset.current,
             scrollBy: (distance) => scrollTo(offset.current + distance, false),
         };

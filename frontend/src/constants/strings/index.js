@@ -4,6 +4,7 @@ import * as controls from "./controls";
 import * as generation from "./generation";
 import * as library from "./library";
 import * as outline from "./outline";
+import * as review from "./review";
 import * as script from "./script";
 import * as settings from "./settings";
 import * as shared from "./shared";
@@ -17,6 +18,7 @@ const AREAS = [
     generation,
     library,
     outline,
+    review,
     script,
     settings,
     shared,

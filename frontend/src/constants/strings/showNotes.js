@@ -1,10 +1,13 @@
+import { counted } from "./counted";
+
 export const zhHant = {
     showNotes: {
         generate: "產生節目筆記",
         regenerate: "重新產生節目筆記",
         emptyTitle: "還沒有節目筆記",
         emptyMessage: "從講稿整理出可以貼到 Podcast 平台的介紹。",
-        workingTitle: "正在讀你的講稿",
+        heldBack: (count) => `有 ${count} 行沒有放進去`,
+        heldBackHint: "確定沒問題的話，可以自己補回上面。",
     },
 };
 
@@ -14,6 +17,7 @@ export const en = {
         regenerate: "Regenerate show notes",
         emptyTitle: "No show notes yet",
         emptyMessage: "A description for podcast apps, made from the script.",
-        workingTitle: "Reading your script",
+        heldBack: (count) => `${counted(count, "line")} left out`,
+        heldBackHint: "If one is right, add it above yourself.",
     },
 };

@@ -31,6 +31,8 @@ const sectionVersion = z.object({
     modelBody: text.optional(),
     /** Their instructions, and their own sentences that a rewrite replaced. */
     hostSaid: list(text),
+    /** What they have typed for the next rewrite. */
+    instruction: text.optional(),
     passages: list(passage),
     /** Numbers that are not in the host's material, and those that they have said are right. */
     unsourcedNumbers: list(text),

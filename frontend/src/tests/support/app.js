@@ -68,6 +68,12 @@ export const type = async (label, text) => {
     await settle();
 };
 
+/** Opens Regenerate section for the script's section at this index, and starts it. */
+export const regenerateSection = async (index) => {
+    await press(screen.getAllByRole("button", { name: zh.script.regenerateSection })[index]);
+    await tap(zh.rewrite.start);
+};
+
 /** Does something outside the app, such as answering a held request, and lets the app react. */
 export const meanwhile = async (action) => {
     await act(async () => action());
