@@ -57,7 +57,7 @@ export const requestGeneration = async ({ opensResult, ...task }) => {
     if (!useRelayStore.getState().isOnline) return "refused";
 
     const strings = getStrings();
-    const unreadable = ["background", group].find((name) =>
+    const unreadable = ["background", "answers", group].find((name) =>
         selectIsUnreadable(episodeId, name)(useRecordsStore.getState()),
     );
     if (unreadable)

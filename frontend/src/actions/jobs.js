@@ -21,18 +21,20 @@ const toolsFor = (episodeId, generationId, signal) => {
             return action(...values);
         };
     const call = (name, request, onArrived) => callRelay(name, request, { signal, onArrived });
+    const show = whileRunning((changes) => setJob(episodeId, { ...getJob(episodeId), ...changes }));
+    const retry = (attempt) => withRetry(attempt, (isWaiting) => show({ isWaiting }));
     return {
         /** Makes one of the contract's `CALLS` once. `onArrived` gets its `Arrived`. */
         call,
-        retry: withRetry,
+        retry,
         /** `call` with the one retry, each attempt starting from nothing. */
         ask: (name, request, onArrived) =>
-            withRetry(() => {
+            retry(() => {
                 onArrived(NOTHING_ARRIVED);
                 return call(name, request, onArrived);
             }),
         /** Changes the Job that screens see. */
-        show: whileRunning((changes) => setJob(episodeId, { ...getJob(episodeId), ...changes })),
+        show,
         /** Changes a record of the episode, and writes it now. */
         save: whileRunning((group, change) => {
             changeRecord(episodeId, group, change);

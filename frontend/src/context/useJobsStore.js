@@ -15,6 +15,7 @@ import { create } from "zustand";
  * @property {AbortController} controller
  * @property {number} startedAt
  * @property {string} step A key of the strings' `generation.doing`.
+ * @property {boolean} [isWaiting] The relay is busy, and has said when to come back.
  * @property {object} [liveOutline] The outline so far.
  * @property {Record<string, string>} liveText The text so far: of a new script by section index, of
  *     a rewrite by section id, and of show notes at 0.

@@ -31,7 +31,8 @@ export const loadUnsavedForm = async () => {
 export const createEpisode = async ({ id, title, background }) => {
     const createdAt = new Date().toISOString();
     const head = { id, title: title.trim(), createdAt, updatedAt: createdAt, stage: "draft" };
-    if (!(await writeNewEpisode(head, { ...background, episodeId: id }))) return false;
+    if (!(await writeNewEpisode(head, { background: { ...background, episodeId: id } })))
+        return false;
     listEpisode(head, ["background"]);
     keepForm(null);
     return true;

@@ -18,10 +18,13 @@ const setProfile = (profile) => {
 
 export const loadProfile = async () => setProfile((await readAppRecord("profile")) ?? NO_PROFILE);
 
+export const replaceProfile = (profile) => {
+    setProfile(profile);
+    queueWrite(keyOf("profile"), profile);
+};
+
 /** Replaces `fields` or `wasOffered`, to be saved within a second. */
 export const changeProfile = (changes) => {
-    const { updatedAt } =
-        "fields" in changes ? { updatedAt: new Date().toISOString() } : getProfile();
-    setProfile({ updatedAt, ...changes });
-    queueWrite(keyOf("profile"), getProfile());
+    const stamp = "fields" in changes && { updatedAt: new Date().toISOString() };
+    replaceProfile({ ...getProfile(), ...changes, ...stamp });
 };

@@ -48,14 +48,25 @@ export const loadRecords = async (episodeId, groups = GROUPS) => {
     putInMemory(episodeId, Object.fromEntries(loaded));
 };
 
-const put = (episodeId, group, data) => {
+const putQuietly = (episodeId, group, data) => {
     queueWrite(keyOf(group, episodeId), data);
     putInMemory(episodeId, { [group]: data });
+};
+
+const put = (episodeId, group, data) => {
+    putQuietly(episodeId, group, data);
     if (RECORDS[group].isQuiet) return;
     const { groups } = getEpisode(episodeId);
     const others = groups.filter((name) => name !== group);
     const isSame = groups.includes(group) === (data !== null);
-    touchEpisode(episodeId, isSame ? {} : { groups: data ? [...others, group] : others });
+    touchEpisode(episodeId, isSame ? {} : { groups: data ? [...others, group] : others }, group);
+};
+
+/** Damage to a quiet record is worth no notice: it is simply replaced. */
+const isChangeable = (episodeId, group) => {
+    const current = inMemory(episodeId, group);
+    const isProtected = current === UNREADABLE && !RECORDS[group].isQuiet;
+    return Boolean(getEpisode(episodeId)) && current !== undefined && !isProtected;
 };
 
 /**
@@ -65,10 +76,25 @@ const put = (episodeId, group, data) => {
  * @returns {boolean} Whether the change was made.
  */
 export const changeRecord = (episodeId, group, change) => {
-    const current = inMemory(episodeId, group);
-    if (!getEpisode(episodeId) || current === undefined || current === UNREADABLE) return false;
-    put(episodeId, group, change(current));
+    if (!isChangeable(episodeId, group)) return false;
+    put(episodeId, group, change(getRecord(episodeId, group)));
     return true;
+};
+
+/** `changeRecord` for what is no edit made now, so the head is left to the caller. */
+export const replaceRecord = (episodeId, group, data) => {
+    if (!isChangeable(episodeId, group)) return false;
+    putQuietly(episodeId, group, data);
+    return true;
+};
+
+/** These groups as they are now, each null or UNREADABLE if need be, without keeping them loaded. */
+export const peekRecords = async (episodeId, groups) => {
+    const unloaded = groups.filter((group) => inMemory(episodeId, group) === undefined);
+    const { records } = await readEpisodeRecords(episodeId, unloaded);
+    return Object.fromEntries(
+        groups.map((group) => [group, inMemory(episodeId, group) ?? records[group] ?? null]),
+    );
 };
 
 /** `changeRecord`, loading the group first. Resolves to whether the change reached storage. */

@@ -34,6 +34,8 @@ export const RECORDS = {
             createdAt: moment,
             updatedAt: moment,
             stage: text.optional(),
+            /** By kind, to the minute. A record not edited since format 1 has none. */
+            editedAt: z.record(text, moment).optional(),
         }),
     },
     background: {

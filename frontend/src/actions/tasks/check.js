@@ -85,7 +85,7 @@ export const checkTask = {
     run: (job) => {
         const { task, work } = job;
         if (task.sectionId) return reviewRewrite(job, work, task.sectionId);
-        return work.script.drafting
+        return work.script.drafting && !work.script.blandStatus
             ? finishDrafting(job, briefOf(work), work.script)
             : review(job, briefOf(work), work.script.sections, withReview);
     },

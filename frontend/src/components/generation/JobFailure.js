@@ -7,11 +7,16 @@ import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import GenerateButton from "./GenerateButton";
 
+const titleOf = ({ kind, sectionId }, code, generation) => {
+    if (code === "interrupted") return generation.interrupted;
+    return kind === "check" && sectionId ? generation.rewriteUnchecked : generation.failed;
+};
+
 /** Why a job failed, with a retry button. */
 const JobFailure = ({ failure: { task, code } }) => {
     const strings = useStrings();
     const { common, generation } = strings;
-    const title = code === "interrupted" ? generation.interrupted : generation.failed;
+    const title = titleOf(task, code, generation);
     useAnnouncement(title);
 
     const dismiss = () => dismissFailure(task.episodeId);

@@ -76,7 +76,7 @@ const ScriptSteps = ({ job: { step, request, liveText } }) => {
 const JobProgress = ({ episodeId }) => {
     const { common, generation } = useStrings();
     const job = useJob(episodeId, (running) => running);
-    const doing = generation.doing[job?.step];
+    const doing = job?.isWaiting ? generation.waiting : generation.doing[job?.step];
     useAnnouncement(doing);
     if (!job) return null;
 

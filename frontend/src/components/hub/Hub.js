@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 import { confirmEpisodeDeletion, deleteEpisode } from "../../actions/deletion";
+import { selectIsUnreadable, useRecordsStore } from "../../context/useRecordsStore";
 import { useEpisode } from "../../hooks/useEpisode";
 import { useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
@@ -36,6 +37,7 @@ const Hub = ({ episodeId }) => {
     const strings = useStrings();
     const { hub } = strings;
     const episode = useEpisode(episodeId);
+    const areAnswersUnreadable = useRecordsStore(selectIsUnreadable(episodeId, "answers"));
     const now = useToday();
     if (!episode) return null;
 
@@ -66,6 +68,7 @@ const Hub = ({ episodeId }) => {
                     </View>
                 </View>
             )}
+            {areAnswersUnreadable && <UnreadableNotice episodeId={episodeId} group="answers" />}
             <View className="gap-2">
                 {kindsWith("screen").map((group) => (
                     <HubRow key={group} episodeId={episodeId} group={group} />

@@ -17,6 +17,7 @@ import Card from "../ui/Card";
 import Heading from "../ui/Heading";
 import Screen from "../ui/Screen";
 import Segments from "../ui/Segments";
+import Backup from "./Backup";
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: STRINGS[value].languageName }));
 
@@ -74,6 +75,7 @@ const Settings = () => {
                 />
             </Card>
             <Plan />
+            <Backup />
             <Card className="gap-3">
                 <Heading title={settings.privacy} />
                 {settings.privacyStatement.map((paragraph) => (

@@ -1,4 +1,5 @@
 import * as background from "./background";
+import * as backup from "./backup";
 import * as causes from "./causes";
 import * as controls from "./controls";
 import * as generation from "./generation";
@@ -13,6 +14,7 @@ import * as studio from "./studio";
 
 const AREAS = [
     background,
+    backup,
     causes,
     controls,
     generation,

@@ -27,8 +27,9 @@ export const zhHant = {
         privacy: "隱私",
         privacyStatement: [
             "沒有帳號、沒有廣告、沒有追蹤。集數和錄音都只存在這支手機，錄音不會上傳。",
-            "只有在你要求產生時，那一集的標題、背景，以及需要的大綱或講稿，才會送到本 App 的產生服務，再轉給營運者選用的 AI 模型供應商。",
+            "只有在你要求產生或檢查時，那一集的標題和背景（包括貼上的筆記、你的回答、開場白、贊助詞和結尾），以及需要的大綱、講稿、改寫指示和你在講稿裡親手寫過的句子，才會送到本 App 的產生服務，再轉給營運者選用的 AI 模型供應商。筆記會整份送出，標明不要播的部分也在內。",
             "送出的內容不含裝置識別碼。產生服務不儲存也不記錄內容，只暫時用連線位址限制流量；模型供應商如何處理文字，依它自己的條款。",
+            "備份只在你按下時產生，存到你選的資料夾，含所有文字和先前的版本，沒有加密。如果選了雲端硬碟的資料夾，檔案會由它同步。",
         ],
         deleteAll: "刪除所有資料",
         deleteAllTitle: "刪除所有資料？",
@@ -65,8 +66,9 @@ export const en = {
         privacy: "Privacy",
         privacyStatement: [
             "No account, no ads, no tracking. Episodes and recordings are kept on this phone, and recordings are never uploaded.",
-            "Only when you ask to generate, that episode's title and background, and its outline or script as needed, go to this app's generation service, which passes them to the operator's model provider.",
+            "Only when you ask to generate or check, that episode's title and background (with pasted notes, your answers, and the opening, sponsor copy and sign-off) go to this app's generation service, and as needed its outline, script, rewrite instructions and sentences that you typed in the script. The service passes them to the operator's model provider. Notes go whole, even parts marked as not for air.",
             "No device identifier is sent. The service neither stores nor logs content, and holds your network address only briefly, to limit traffic. What the model provider does with text is set by its own terms.",
+            "A backup is made only when you ask, in the folder that you pick. It holds all text and earlier versions, and is not encrypted. A cloud drive's folder will sync it.",
         ],
         deleteAll: "Delete all data",
         deleteAllTitle: "Delete all data?",

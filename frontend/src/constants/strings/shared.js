@@ -24,6 +24,7 @@ export const zhHant = {
     groups: {
         episode: "標題",
         background: "背景",
+        answers: "回答",
         outline: "大綱",
         script: "講稿",
         showNotes: "節目筆記",
@@ -78,6 +79,7 @@ export const en = {
     groups: {
         episode: "Title",
         background: "Background",
+        answers: "Answers",
         outline: "Outline",
         script: "Script",
         showNotes: "Show Notes",

@@ -45,9 +45,10 @@ const watched = async (attempt) => {
 
 /**
  * Runs `attempt` with the one automatic retry. A request that was dropped in the background is made
- * again when the host returns, and that is not the retry.
+ * again when the host returns, and that is not the retry. `onWait` hears when a wait that the
+ * relay asked for begins and ends.
  */
-export const withRetry = async (attempt) => {
+export const withRetry = async (attempt, onWait) => {
     let hasRetried = false;
     for (;;) {
         const { result, failure, wasAway } = await watched(attempt);
@@ -55,6 +56,8 @@ export const withRetry = async (attempt) => {
         if (wasAway && DROPPED.includes(failure.code)) await untilInFront();
         else if (hasRetried || !isWorthRetrying(failure)) throw failure;
         else hasRetried = true;
+        onWait(failure.retryAfterMs > 0);
         await pause(failure.retryAfterMs || PAUSE_MS);
+        onWait(false);
     }
 };

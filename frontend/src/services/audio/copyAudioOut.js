@@ -1,14 +1,9 @@
 import { isRunningInExpoGo } from "expo";
-import { Directory, File } from "expo-file-system";
 import { Platform } from "react-native";
+import { newFileIn, pickFolder } from "../pickedFiles";
 import { remove } from "./diskEntries";
 import { audioFile } from "./takeFiles";
 import { extensionOf, STREAM_EXTENSION } from "./takePaths";
-
-const unusedFile = (folder, name, extension, number = 1) => {
-    const file = new File(folder, `${name}${number > 1 ? ` (${number})` : ""}${extension}`);
-    return file.exists ? unusedFile(folder, name, extension, number + 1) : file;
-};
 
 /**
  * A picked folder has a content URI on Android, which expo-file-system can only write in one piece.
@@ -21,17 +16,13 @@ const copyToContentUri = async (source, target) => {
 
 /** Copies a take to a folder that the host picks. Resolves with false if they pick none. */
 export const copyAudioOut = async (fileUri, name) => {
-    const folder = await Directory.pickDirectoryAsync().catch((error) => {
-        if (!/CANCELLED/.test(error.code)) throw error;
-    });
+    const folder = await pickFolder();
     if (!folder) return false;
     const extension = extensionOf(fileUri);
     const type = extension === STREAM_EXTENSION ? "audio/aac" : "audio/mp4";
     const isAndroid = Platform.OS === "android";
     const source = audioFile(fileUri);
-    const target = isAndroid
-        ? folder.createFile(name + extension, type)
-        : unusedFile(folder, name, extension);
+    const target = newFileIn(folder, name, extension, type);
     try {
         await (isAndroid ? copyToContentUri(source, target) : source.copy(target));
     } catch (error) {

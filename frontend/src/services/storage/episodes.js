@@ -11,7 +11,8 @@ import { dropWrites, flushWrites, writeNow } from "./writeQueue";
 /** The groups go after the audio: while one is left, the next launch knows to finish the job. */
 const clearRemains = async (episodeId) => {
     await removeEpisodeAudio(episodeId);
-    await removeRecords(GROUPS.map((group) => keyOf(group, episodeId)));
+    const remains = (await listRecords()).filter((record) => record.episodeId === episodeId);
+    await removeRecords(remains.map(({ key }) => key));
 };
 
 const leaveForNextLaunch = () => {};
@@ -23,8 +24,9 @@ const leaveForNextLaunch = () => {};
  */
 export const readLibrary = async () => {
     const kindsById = new Map();
-    for (const { kind, episodeId } of await listRecords()) {
-        if (episodeId) kindsById.set(episodeId, [...(kindsById.get(episodeId) ?? []), kind]);
+    for (const { kind, episodeId, isPart } of await listRecords()) {
+        if (episodeId)
+            kindsById.set(episodeId, (kindsById.get(episodeId) ?? []).concat(isPart ? [] : kind));
     }
     const ids = [];
     for (const [id, kinds] of kindsById) {
@@ -41,11 +43,18 @@ export const readLibrary = async () => {
 
 const dropEpisodeWrites = (episodeId) => dropWrites((key) => parseKey(key).episodeId === episodeId);
 
-/** Resolves to whether the episode now exists. If not, nothing of it is left queued. */
-export const writeNewEpisode = async (head, background) => {
-    const isStored =
-        (await writeNow(keyOf("background", head.id), background)) &&
-        (await writeNow(keyOf("episode", head.id), head));
+export const writeHead = (head) => writeNow(keyOf("episode", head.id), head);
+
+/**
+ * Stores a head with these groups, by kind. Resolves to whether the episode now exists. If not,
+ * nothing of it is left queued.
+ */
+export const writeNewEpisode = async (head, groups) => {
+    let isStored = true;
+    for (const [group, data] of Object.entries(groups)) {
+        if (data) isStored &&= await writeNow(keyOf(group, head.id), data);
+    }
+    isStored &&= await writeHead(head);
     if (!isStored) await dropEpisodeWrites(head.id);
     return isStored;
 };

@@ -1,9 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { keyOf, parseKey } from "./keys";
 import { decodeRecord, parseRow, UNREADABLE, upgradeRecords } from "./recordFormat";
+import { readValue } from "./rows";
 
 const readRow = (kind, episodeId) =>
-    AsyncStorage.getItem(keyOf(kind, episodeId)).then(parseRow, () => UNREADABLE);
+    readValue(keyOf(kind, episodeId)).then(parseRow, () => UNREADABLE);
 
 /** Reads these records of an episode together. See `upgradeRecords` for what it resolves to. */
 export const readEpisodeRecords = async (episodeId, kinds) => {
@@ -16,14 +17,14 @@ export const readEpisodeRecords = async (episodeId, kinds) => {
  * unreadable one is copied to a key of its own first.
  */
 export const readAppRecord = async (kind) => {
-    const raw = await AsyncStorage.getItem(keyOf(kind));
+    const raw = await readValue(keyOf(kind));
     const data = decodeRecord(kind, raw);
     if (data !== UNREADABLE) return data;
     await AsyncStorage.setItem(keyOf(`${kind}.unreadable`), raw).catch(() => {});
     return null;
 };
 
-/** Every stored key of this build, as `{key, kind, episodeId}`. */
+/** Every stored key of this build, as `{key, kind, episodeId, isPart}`. */
 export const listRecords = async () =>
     (await AsyncStorage.getAllKeys()).map(parseKey).filter(Boolean);
 

@@ -1,16 +1,13 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import debounce from "lodash.debounce";
 import { create } from "zustand";
 import { reportBug } from "../bugs";
 import { parseKey } from "./keys";
 import { assertDeclared, encodeRecord } from "./recordFormat";
+import { writeValue } from "./rows";
 
 const AUTOSAVE_MS = 400;
 const AUTOSAVE_MAX_WAIT_MS = 1000;
 const RETRY_MS = 5000;
-
-/** Android stores a row of over 2 MB and then can't read it back. A Han character is 3 bytes. */
-const MAX_RECORD_LENGTH = 650_000;
 
 const checkShape = (key, data) => {
     try {
@@ -20,12 +17,9 @@ const checkShape = (key, data) => {
     }
 };
 
-const write = async (key, data) => {
-    if (data === null) return AsyncStorage.removeItem(key);
-    if (__DEV__) checkShape(key, data);
-    const raw = encodeRecord(data);
-    if (raw.length > MAX_RECORD_LENGTH) throw new RangeError("The record is too large to store");
-    return AsyncStorage.setItem(key, raw);
+const write = (key, data) => {
+    if (__DEV__ && data !== null) checkShape(key, data);
+    return writeValue(key, data === null ? null : encodeRecord(data));
 };
 
 /**

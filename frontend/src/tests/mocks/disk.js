@@ -1,3 +1,5 @@
+const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
+
 const never = () => new Promise(() => {});
 
 /** The phone's key-value storage, with the ways in which it goes wrong. */
@@ -26,6 +28,8 @@ export const disk = {
 
 const read = async (key) => {
     disk.reads.push(key);
+    if (Buffer.byteLength(disk.rows.get(key) ?? "") > ANDROID_ROW_BYTES)
+        throw new Error("Row too big");
     return disk.rows.get(key) ?? null;
 };
 

@@ -13,7 +13,7 @@ import {
     waitASecond,
     zh,
 } from "../support/app";
-import { OUTLINE, seedEpisode, seedQuota } from "../support/seeds";
+import { generationsUsed, OUTLINE, scriptOf, seedEpisode, seedQuota } from "../support/seeds";
 
 const entitlement = () => disk.record("quota").entitlement;
 
@@ -96,4 +96,59 @@ describe("with one generation left", () => {
         await tap(zh.outline.generate);
         expect(screen).toHavePathname("/paywall");
     });
+});
+
+test("a failed check holds nothing, now or next month, and can be finished with none left", async () => {
+    jest.setSystemTime(new Date(2026, 2, 31, 12));
+    const fail = (call) => call.refuse(502, "model_unavailable");
+    relay.plan("/bland", fail, fail);
+    seedEpisode({ outline: OUTLINE });
+    seedEpisode({ id: "e2" });
+    seedQuota(4);
+    await openApp("/script?id=e1");
+    await tap(zh.script.generate);
+    await waitASecond();
+    await relaunch("/outline?id=e2");
+    await tap(zh.outline.generate);
+    expect(screen).toHavePathname("/outline");
+    expect(generationsUsed()).toBe(5);
+
+    await relaunch("/script?id=e1");
+    await tap(zh.review.finishCheck);
+    expect(screen.getByText(zh.verdicts.passed)).toBeOnTheScreen();
+    jest.setSystemTime(new Date(2026, 3, 1, 12));
+    await relaunch("/settings");
+    expect(screen.getByText(zh.generation.left(5))).toBeOnTheScreen();
+});
+
+test.each([
+    ["/background", "outline"],
+    ["/outline", "script"],
+])("from %s, the way to an existing %s opens it and spends nothing", async (from, group) => {
+    seedEpisode({ outline: OUTLINE, script: scriptOf() });
+    await openApp(`${from}?id=e1`);
+    await tap(zh.work.open(zh.groups[group]));
+    expect(screen).toHavePathname(`/${group}`);
+    expect(relay.to(`/${group}`)).toEqual([]);
+    expect(generationsUsed()).toBe(0);
+});
+
+test("今天 and the allowance follow midnight while the app stays open", async () => {
+    jest.setSystemTime(new Date(2026, 11, 31, 23, 58));
+    seedEpisode({ updatedAt: new Date().toISOString() });
+    seedQuota(5);
+    await openApp("/episode?id=e1");
+    expect(screen.getByText("今天 23:58")).toBeOnTheScreen();
+    await settle(121_000);
+    expect(screen.getByText("昨天 23:58")).toBeOnTheScreen();
+    expect(screen.getByText(zh.generation.left(5))).toBeOnTheScreen();
+});
+
+test("that no purchase was found is no longer said after buying", async () => {
+    await openApp("/settings");
+    await tap(zh.paywall.restore);
+    await tap(zh.settings.upgrade);
+    await tap(zh.paywall.buy);
+    expect(screen.getByText(zh.settings.testPlan)).toBeOnTheScreen();
+    expect(screen.queryByText(zh.paywall.nothingToRestore)).toBeNull();
 });

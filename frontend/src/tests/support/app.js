@@ -2,8 +2,8 @@ import { act, fireEvent, renderRouter, screen, within } from "expo-router/testin
 import path from "node:path";
 import { AppState } from "react-native";
 import { disk } from "../mocks/disk";
-import { wipeMemory } from "../mocks/memory";
 import { STRINGS } from "../../constants/strings";
+import { forgetProcess } from "./headless";
 
 export const zh = STRINGS["zh-Hant"];
 
@@ -28,9 +28,7 @@ export const relaunch = async (initialUrl) => {
     disk.isDead = true;
     screen.unmount();
     await settle();
-    jest.clearAllTimers();
-    wipeMemory();
-    disk.revive();
+    forgetProcess();
     await openApp(initialUrl);
 };
 

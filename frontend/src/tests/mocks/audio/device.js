@@ -10,6 +10,8 @@ const fresh = () => ({
     openHandles: 0,
     isExpoGo: false,
     cancelsPicker: false,
+    /** The path that the file picker gives. */
+    pickedFile: null,
     microphoneGranted: true,
     microphoneBusy: false,
     /** The input's loudest sample, out of 32,767. It is 0 when there is no signal at all. */

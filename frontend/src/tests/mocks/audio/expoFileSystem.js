@@ -71,7 +71,17 @@ class Entry {
     }
 }
 
+const cancellation = () => {
+    const code = Platform.OS === "ios" ? "ERR_FILE_PICKING_CANCELLED" : "ERR_PICKER_CANCELLED";
+    return Object.assign(new Error("Cancelled"), { code });
+};
+
 export class File extends Entry {
+    static async pickFileAsync() {
+        if (device.cancelsPicker) throw cancellation();
+        return new File(device.pickedFile);
+    }
+
     get uri() {
         return this.path;
     }
@@ -89,8 +99,12 @@ export class File extends Entry {
         return this.content.text;
     }
 
+    async text() {
+        return this.content.text;
+    }
+
     get size() {
-        return this.content.bytes.length;
+        return (this.content.bytes ?? Buffer.from(this.content.text)).length;
     }
 
     async bytes() {
@@ -131,8 +145,7 @@ export class Directory extends Entry {
     static async pickDirectoryAsync() {
         const isIos = Platform.OS === "ios";
         if (!device.cancelsPicker) return new Directory(`${isIos ? "file:/" : "content:"}//picked`);
-        const code = isIos ? "ERR_FILE_PICKING_CANCELLED" : "ERR_PICKER_CANCELLED";
-        throw Object.assign(new Error("Cancelled"), { code });
+        throw cancellation();
     }
 
     get uri() {
