@@ -305,3 +305,23 @@ test("the same words stay on the reading line as the font size changes, and the 
     await page.reload();
     await expect(page.getByText("字級 24")).toBeVisible();
 });
+
+test("a section is two taps away, and the place is kept across a visit and a reload", async ({
+    page,
+}) => {
+    await openWith(page, "/episode?id=e1", episodeOf({ script: scriptOf() }));
+    const { heading } = scriptOf().sections[3];
+    const distanceToLine = async (line) =>
+        Math.abs((await prompter(page).getByText(heading).boundingBox()).y - line);
+    await card(page, "錄音，").click();
+    const line = (await prompter(page).getByTestId("paragraph").first().boundingBox()).y;
+    await button(page, "跳到段落").click();
+    await button(page, heading).click();
+    await expect.poll(() => distanceToLine(line)).toBeLessThan(3);
+
+    await button(page, "返回").click();
+    await card(page, "錄音，").click();
+    await expect.poll(() => distanceToLine(line)).toBeLessThan(3);
+    await page.reload();
+    await expect.poll(() => distanceToLine(line)).toBeLessThan(3);
+});

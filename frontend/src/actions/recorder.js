@@ -7,6 +7,7 @@ import {
 } from "../context/useRecorderStore";
 import { getStrings } from "../context/useSettingsStore";
 import { describeSpace, LOW_SPACE_BYTES } from "../rules/takes";
+import { reportIfBug } from "../services/audio/failures";
 import { startLiveTake } from "../services/audio/liveTake";
 import { askForMicrophone, takeExtension } from "../services/audio/soundEngine";
 import { freeBytes } from "../services/audio/takeFiles";
@@ -16,6 +17,11 @@ import { stopPlaying } from "./playback";
 import { beginTakeChange, recoverEpisodeTakes, saveTake } from "./takeRecovery";
 
 const { getState, setState } = useRecorderStore;
+
+const tellMicrophoneBusy = (error) => {
+    reportIfBug(error);
+    showNotice("microphoneBusy");
+};
 
 const noticeAfter = (saved, reason) => {
     if (!saved) return "noAudio";
@@ -95,16 +101,13 @@ export const startTake = async (placeholderCount) => {
     const { phase, visit } = getState();
     if (phase !== "idle" || !visit) return;
     setState({ phase: "starting", notice: null });
-    await begin(visit, placeholderCount).catch(() => showNotice("microphoneBusy"));
+    await begin(visit, placeholderCount).catch(tellMicrophoneBusy);
     if (getState().phase === "starting") setState(NO_TAKE);
 };
 
 export const pauseTake = () => getState().liveTake?.pause();
 
-export const resumeTake = () =>
-    getState()
-        .liveTake?.resume()
-        .catch(() => showNotice("microphoneBusy"));
+export const resumeTake = () => getState().liveTake?.resume().catch(tellMicrophoneBusy);
 
 export const retryUnsaved = async () => {
     const { visit } = getState();

@@ -5,6 +5,7 @@ import { flushSaves } from "../context/useSaveStore";
 import { getStrings } from "../context/useSettingsStore";
 import { formatClock } from "../rules/formatting";
 import { durationMsFor, nextTakeName } from "../rules/takes";
+import { reportIfBug } from "../services/audio/failures";
 import { keepAudio } from "../services/audio/keepAudio";
 import { listAudio, removeAudio } from "../services/audio/takeFiles";
 import { listEntries, removeEntry, writeEntry } from "../services/audio/takeJournal";
@@ -58,6 +59,9 @@ const finish = async (entry, recordedMs) => {
     setTakeBusy(entry.id, true);
     try {
         return await (entry.isDeleted ? finishDeleting(entry) : finishSaving(entry, recordedMs));
+    } catch (error) {
+        reportIfBug(error);
+        throw error;
     } finally {
         setTakeBusy(entry.id, false);
     }

@@ -47,12 +47,12 @@ export const advancePlace = ({ heights, count, speed }, place, ms) => {
     return placeAtOffset(heights, offsetOfPlace(heights, place) + distance);
 };
 
-/** Each section's first paragraph, with its `place` and the `paragraphCount` of the section. */
-export const sectionStarts = (paragraphs) => {
+/** Where each section begins, and how many paragraphs it has. */
+const sectionStarts = (paragraphs) => {
     const starts = [];
     paragraphs.forEach((paragraph, place) => {
         if (paragraph.sectionId !== paragraphs[place - 1]?.sectionId) {
-            starts.push({ ...paragraph, place, paragraphCount: 0 });
+            starts.push({ sectionId: paragraph.sectionId, place, paragraphCount: 0 });
         }
         starts[starts.length - 1].paragraphCount += 1;
     });

@@ -1,35 +1,33 @@
 import { useStrings } from "../../hooks/useStrings";
-import { sectionStarts } from "../../rules/prompter";
+import { placeOfBookmark } from "../../rules/prompter";
+import { placeOf } from "../../rules/readingOrder";
 import Button from "../ui/Button";
 import JumpList from "../ui/JumpList";
 
 /** The header's ways through the script: to its start, and to any section. */
-const PrompterJumps = ({ paragraphs, teleprompter }) => {
-    const { studio } = useStrings();
+const PrompterJumps = ({ parts, paragraphs, teleprompter }) => {
+    const strings = useStrings();
 
     const getPlaces = () => {
-        const current = teleprompter.current.getBookmark().sectionId;
-        return sectionStarts(paragraphs).map(({ sectionId, heading, text, place }, index) => ({
-            id: sectionId,
-            number: index + 1,
-            title: heading || text,
-            isCurrent: sectionId === current,
-            place,
+        const { sectionId } = teleprompter.current.getBookmark();
+        return parts.map((part) => ({
+            ...placeOf(part, strings),
+            isCurrent: part.id === sectionId,
         }));
     };
+
+    const jumpToPart = ({ id }) =>
+        teleprompter.current.jumpTo(placeOfBookmark(paragraphs, { sectionId: id, share: 0 }));
 
     return (
         <>
             <Button
                 variant="quiet"
                 icon="arrow-up"
-                label={studio.toStart}
+                label={strings.studio.toStart}
                 onPress={() => teleprompter.current.jumpTo(0)}
             />
-            <JumpList
-                getPlaces={getPlaces}
-                onJump={({ place }) => teleprompter.current.jumpTo(place)}
-            />
+            <JumpList getPlaces={getPlaces} onJump={jumpToPart} />
         </>
     );
 };

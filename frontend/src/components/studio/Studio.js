@@ -24,7 +24,8 @@ const Studio = ({ episodeId }) => {
     const isMidTake = useRecorderStore(selectIsMidTake);
     const hasPlayer = usePlaybackStore((state) => state.take !== null);
     const rehearsal = useRehearsal();
-    const paragraphs = usePrompterScript(episodeId, phase !== "idle" || rehearsal.isRehearsing);
+    const isHeld = phase !== "idle" || rehearsal.isRehearsing;
+    const { parts, paragraphs } = usePrompterScript(episodeId, isHeld);
     const hasScript = paragraphs.length > 0;
     const teleprompter = useRef(null);
     const modeBetweenTakes = rehearsal.isRehearsing ? "rehearsing" : "still";
@@ -37,7 +38,13 @@ const Studio = ({ episodeId }) => {
             title={studio.title}
             scrolls={false}
             actions={
-                hasScript && <PrompterJumps paragraphs={paragraphs} teleprompter={teleprompter} />
+                hasScript && (
+                    <PrompterJumps
+                        parts={parts}
+                        paragraphs={paragraphs}
+                        teleprompter={teleprompter}
+                    />
+                )
             }
             footer={
                 <>

@@ -1,5 +1,6 @@
 import { bytesToFinish, MAX_TAKE_MS, SILENCE_LIMIT_MS } from "../../rules/takes";
 import { allowSleep, stayAwake } from "../keepAwake";
+import { reportIfBug } from "./failures";
 import { onCovered, untilInFront } from "./foreground";
 import { openRecorder } from "./soundEngine";
 import { freeBytes } from "./takeFiles";
@@ -54,7 +55,10 @@ export const startLiveTake = async (fileUri, { onChange, onMustStop }) => {
         return turn;
     };
 
-    const fail = () => onMustStop("recorderFailed");
+    const fail = (error) => {
+        reportIfBug(error);
+        onMustStop("recorderFailed");
+    };
 
     const halt = async (pausedBy) => {
         Object.assign(state, { isRunning: false, decibels: null, pausedBy });
