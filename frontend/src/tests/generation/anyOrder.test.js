@@ -57,7 +57,7 @@ const replyTo = ({ path, body }, mark, score) => {
         "/shownotes": { body: mark },
         "/script/section": { heading: "", body: mark },
         "/script": { sections: sections?.map(({ heading }) => ({ heading, body: mark })) },
-        "/bland": { score, passages: score < 6 ? passages : [] },
+        "/bland": { score, passages },
     }[path];
 };
 
@@ -76,6 +76,9 @@ const createRun = () => {
         write(next);
         return { typed: { group, text: next } };
     };
+
+    const atVerdict = (score) =>
+        getJob("e1").task.kind === "script" && score >= 6 ? Number(hasUncountedDraft) : "draft";
 
     /** Each says how many generations it must count, or that it may count a waiting draft. */
     const steps = {
@@ -96,17 +99,22 @@ const createRun = () => {
         tryAgain: () => getFailure("e1") && start(getFailure("e1").task),
         stream: () => {
             const call = request();
-            if (call?.path !== "/script" || call.body.feedback || call.responseText) return;
+            if (!call || call.responseText) return;
+            if (call.path === "/bland") {
+                call.line({ type: "verdict", check: { score: 8, passages: [] } });
+                return { counts: atVerdict(8) };
+            }
+            if (call.path !== "/script" || call.body.feedback) return;
             call.section(Math.min(call.body.written?.length ?? 0, 2), mark());
         },
         answer: (n) => {
             const call = request();
             if (!call) return;
-            const score = oneOf([3, 8], n);
-            const endsScript = getJob("e1").task.kind === "script" && score >= 6;
+            const score = call.responseText ? 8 : oneOf([3, 8], n);
+            const counts = atVerdict(score);
             close(call).answer(replyTo(call, mark(), score));
-            if (call.path === "/bland") return { counts: endsScript ? 1 : "draft" };
-            if (call.path !== "/script") return { counts: 1 };
+            if (call.path === "/bland") return { counts };
+            if (call.path !== "/script") return { counts: 1, isOwn: true };
             if (!call.body.feedback) hasUncountedDraft = true;
         },
         fail: (n) => {
@@ -119,7 +127,7 @@ const createRun = () => {
             const step = getJob("e1")?.step;
             const kind = getJob("e1")?.task.kind;
             cancelJob("e1");
-            if (kind === "script" && step !== "write") return { counts: 1 };
+            if (kind === "script" && step !== "write") return { counts: Number(hasUncountedDraft) };
             return kind === "check" && { counts: "draft" };
         },
         choose: (n) => void oneOf([takeRewrite, declineRewrite], n >> 2)("e1", sectionAt(n).id),
@@ -155,10 +163,7 @@ const createRun = () => {
             expected.counts === "draft" ? [0, Number(hasUncountedDraft)] : [expected.counts ?? 0];
         expect(allowed).toContain(used);
         expect(disk.record("quota").countedIds.length - countedBefore).toBeLessThanOrEqual(used);
-        const isForDraft =
-            name === "cancel" ||
-            relay.exchanges.findLast((call) => call.isOpen === false)?.path === "/bland";
-        if (used && isForDraft) hasUncountedDraft = false;
+        if (used && !expected.isOwn) hasUncountedDraft = false;
 
         for (const { group, text } of typed) {
             // Typing on at the end of a text is no loss of it.
@@ -174,6 +179,7 @@ test("in any order of edits, jobs, failures, cancels, restores and kills, no typ
             ...createRun().names,
             ...Array(5).fill("answer"),
             "generate",
+            "stream",
             "typeSection",
         ),
         n: nat(59),
