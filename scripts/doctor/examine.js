@@ -18,6 +18,8 @@ const ADVICE = {
         "Ordinary briefs need a context of 16,384 tokens, and full notes up to 49,152: OLLAMA_CONTEXT_LENGTH for Ollama, -c for each of llama.cpp's slots, --max-model-len for vLLM.",
 };
 
+const EMBEDDED_ADVICE = { too_large: "Long notes need an endpoint: set MODEL_BASE_URL." };
+
 /** Failures that every further call would meet too. */
 const NO_WAY_IN = [
     "model_unavailable",
@@ -36,11 +38,11 @@ const describeDialect = ({ limitField, maxLimit, schema, usage }) =>
         !usage && "The server counts no tokens, so a prompt that it cuts goes unnoticed.",
     ].filter(Boolean);
 
-const describeFailure = (error) => {
+const describeFailure = (error, advice) => {
     if (!(error instanceof RelayError)) throw error;
     const { code, message, upstreamStatus } = error;
     const cause = [code, upstreamStatus].filter(Boolean).join(", ");
-    return { isOk: false, code, text: `${message} (${cause}) ${ADVICE[code] ?? ""}`.trim() };
+    return { isOk: false, code, text: `${message} (${cause}) ${advice[code] ?? ""}`.trim() };
 };
 
 /**
@@ -50,14 +52,17 @@ const describeFailure = (error) => {
  * @returns {Promise<boolean>} Whether all is well.
  */
 export const examine = async (env, print) => {
-    const { model, name, relayEnv } = await openModel(env);
+    const { model, name, isEmbedded, relayEnv } = await openModel(env);
     const config = readConfig(relayEnv);
     print(`Model: ${name}`);
 
+    const advice = { ...ADVICE, ...(isEmbedded && EMBEDDED_ADVICE) };
     let isWell = true;
     for (const [title, trial] of Object.entries(TRIALS)) {
         const { signal } = new AbortController();
-        const { isOk, text, code } = await trial(model, config, signal).catch(describeFailure);
+        const { isOk, text, code } = await trial(model, config, signal).catch((error) =>
+            describeFailure(error, advice),
+        );
         print(`${isOk ? "ok  " : "FAIL"} ${title}: ${text}`);
         isWell &&= isOk;
         if (NO_WAY_IN.includes(code)) break;

@@ -33,7 +33,13 @@ const serve = async (options, env) => {
 
     const { config, writer, appEnv, summary } = await chooseMode(options, env);
     const allowedOrigins = [...addresses.appOrigins, ...config.allowedOrigins];
-    await serveRelay({ config: { ...config, host: addresses.listenHost, allowedOrigins }, writer });
+    // On loopback there is no other address to keep a share of the day for.
+    const isAlone = !phone && !env.RELAY_ADDRESS_DAILY_LIMIT;
+    const addressDailyLimit = isAlone ? config.dailyLimit : config.addressDailyLimit;
+    await serveRelay({
+        config: { ...config, host: addresses.listenHost, allowedOrigins, addressDailyLimit },
+        writer,
+    });
 
     const appServer = startAppServer({
         port: appPort,

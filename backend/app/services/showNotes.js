@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { countTyped, LIMITS } from "@youliao/contract";
 import { z } from "zod";
 import { RelayError } from "../errors.js";
@@ -51,12 +52,17 @@ const askForBreaches = async (notes, { ask, brief, signal }) => {
 
 /** Parts the lines that may be published from those that may not. No line is ever cut. */
 const review = async (draft, checkLine, job) => {
-    const breaches = await askForBreaches(draft, job);
-    const reasonFor = (line) => {
-        const breach = breaches.map(createQuoteFinder(line).find).find(Boolean);
-        return breach ? `提到你要避開的內容：${breach}` : checkLine(line);
-    };
-    const lines = draft.split("\n").map((line) => ({ line, reason: reasonFor(line) }));
+    const texts = draft.split("\n");
+    const finders = texts.map(createQuoteFinder);
+    const found = [];
+    for (const breach of await askForBreaches(draft, job)) {
+        finders.forEach(({ find }, at) => (found[at] ??= find(breach)));
+        await letOthersRun();
+    }
+    const lines = texts.map((line, at) => ({
+        line,
+        reason: found[at] ? `提到你要避開的內容：${found[at]}` : checkLine(line),
+    }));
     const kept = lines.filter(({ reason }) => !reason).map(({ line }) => line);
     return {
         draft,
