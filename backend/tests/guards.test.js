@@ -84,6 +84,23 @@ test("the daily ceiling counts valid requests only, and lifts the next day", asy
     assert.deepEqual(await statusesOf(relay, [{}]), [200]);
 });
 
+test("an address has no more requests open than it may send in a minute", async (t) => {
+    t.mock.timers.enable({ apis: ["Date"] });
+    const replies = [{ hang: true }];
+    const env = { RELAY_RATE_PER_MINUTE: "1" };
+    const relay = await startRelay(t, { env, reply: () => replies.shift() });
+    const first = new AbortController();
+    relay.send("/outline", brief, { signal: first.signal }).catch(() => {});
+    await until(() => relay.calls.length === 1);
+    t.mock.timers.tick(60_000);
+    assert.deepEqual(await statusesOf(relay, [{}]), [429]);
+
+    first.abort();
+    await relay.calls[0].closed;
+    t.mock.timers.tick(60_000);
+    assert.deepEqual(await statusesOf(relay, [{}]), [200]);
+});
+
 test("one address gets a quarter of the day, and being refused uses none of the rest", async (t) => {
     const relay = await startRelay(t, {
         env: { RELAY_DAILY_LIMIT: "8", RELAY_TRUST_PROXY: "true" },

@@ -15,6 +15,20 @@ const tagOf = (address, day) =>
         .digest("hex")
         .slice(0, 5);
 
+/** Scripts outlast the minute, so by that limit alone one address could fill every model call. */
+const limitOpenRequests = (app, max) => {
+    const open = new Map();
+    app.addHook("onRequest", async ({ caller: { tag } }, reply) => {
+        if (open.get(tag) >= max) throw new RelayError("rate_limited", { retryAfter: 60 });
+        if (reply.raw.destroyed) return;
+        open.set(tag, (open.get(tag) ?? 0) + 1);
+        reply.raw.once("close", () => {
+            if (open.get(tag) > 1) open.set(tag, open.get(tag) - 1);
+            else open.delete(tag);
+        });
+    });
+};
+
 /**
  * Limits each address by the minute, and valid requests by the UTC day, for each address and in all.
  * `request.refund()` takes a request that cost nothing off the day's counts.
@@ -48,6 +62,8 @@ export const guardSpending = async (app, config, log) => {
         const { isExceeded, secondsLeft } = await countMinute(request);
         if (isExceeded) throw new RelayError("rate_limited", { retryAfter: secondsLeft });
     });
+
+    limitOpenRequests(app, config.ratePerMinute);
 
     app.addHook("preHandler", async (request) => {
         const counts = [];
