@@ -12,15 +12,24 @@ import { useRelayStore } from "../context/useRelayStore";
 import { getStrings } from "../context/useSettingsStore";
 import { generationsLeft } from "../rules/allowance";
 import { describeProblem } from "../rules/messages";
+import { savedForm } from "./backgroundEdits";
 import { runJob } from "./jobs";
+import { canMoveToNotes, offerMoveToNotes } from "./notes";
 import { prepareRequest, TASKS } from "./tasks";
 import { getWork } from "./work";
 
 /** Says what keeps something from being generated. A field that is at fault scrolls into view. */
-export const explainRefusal = (message) => {
+const explainRefusal = (message) => {
     const title = getStrings().generation.notYet;
     tell({ icon: "create", tone: "warning", title, message, isRefusal: true });
     return "refused";
+};
+
+/** Explains a request's problem, or offers the way out of it. Resolves to whether it is gone. */
+export const settleProblem = async (problem, form) => {
+    if (canMoveToNotes(problem)) return offerMoveToNotes(form, problem);
+    explainRefusal(describeProblem(problem, getStrings()));
+    return false;
 };
 
 const hasAllowance = () => {
@@ -65,7 +74,11 @@ export const requestGeneration = async ({ opensResult, ...task }) => {
 
     const work = getWork(episodeId);
     const { request, problem } = prepareRequest(task, work);
-    if (problem) return explainRefusal(describeProblem(problem, strings));
+    if (problem) {
+        return (await settleProblem(problem, savedForm(episodeId)))
+            ? requestGeneration(task)
+            : "refused";
+    }
     if (!isFree && !hasAllowance()) return "paywall";
 
     // Consent covers the record as it stood, so a retry asks again only after further edits.

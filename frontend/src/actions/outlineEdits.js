@@ -1,5 +1,7 @@
-import { changeRecord } from "../context/useRecordsStore";
-import { changeById } from "../rules/lists";
+import { changeRecord, getRecord } from "../context/useRecordsStore";
+import { getStrings } from "../context/useSettingsStore";
+import { offerUndo } from "../context/useUndoStore";
+import { changeById, insertAt, removeAt } from "../rules/lists";
 import { editedOutline } from "../rules/outline";
 import { newId } from "../services/ids";
 
@@ -10,9 +12,9 @@ export const editOutline = (episodeId, change) =>
 export const editOutlineSections = (episodeId, change) =>
     editOutline(episodeId, ({ sections }) => ({ sections: change(sections) }));
 
-export const editOutlineSection = (episodeId, id, change) =>
+export const editOutlineSection = (episodeId, id, changes) =>
     editOutlineSections(episodeId, (sections) =>
-        changeById(sections, id, (section) => ({ ...section, ...change(section) })),
+        changeById(sections, id, (section) => ({ ...section, ...changes })),
     );
 
 export const addOutlineSection = (episodeId) =>
@@ -20,3 +22,12 @@ export const addOutlineSection = (episodeId) =>
         ...sections,
         { id: newId(), heading: "", points: [""] },
     ]);
+
+export const removeOutlineSection = (episodeId, at) => {
+    const { list, outline } = getStrings();
+    const removed = getRecord(episodeId, "outline").sections[at];
+    editOutlineSections(episodeId, (sections) => removeAt(sections, at));
+    offerUndo(list.removed(outline.section(at + 1)), () =>
+        editOutlineSections(episodeId, (sections) => insertAt(sections, at, removed)),
+    );
+};

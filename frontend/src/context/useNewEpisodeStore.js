@@ -1,21 +1,29 @@
 import { isFilled } from "@youliao/contract";
 import { create } from "zustand";
-import { countFilledFields, EMPTY_BACKGROUND } from "../rules/background";
+import { EMPTY_BACKGROUND, filledFields } from "../rules/background";
 import { newId } from "../services/ids";
 import { writeNewEpisode } from "../services/storage/episodes";
 import { keyOf } from "../services/storage/keys";
 import { readAppRecord } from "../services/storage/records";
 import { queueWrite } from "../services/storage/writeQueue";
 import { getEpisode, listEpisode } from "./useLibraryStore";
+import { getProfileFields } from "./useProfileStore";
 
 /** `unsaved` is what the New episode form holds, kept until it is saved or cleared. */
 export const useNewEpisodeStore = create(() => ({ unsaved: null }));
 
-export const blankForm = () => ({ id: newId(), title: "", background: EMPTY_BACKGROUND });
+export const blankForm = () => ({
+    id: newId(),
+    title: "",
+    background: { ...EMPTY_BACKGROUND, ...getProfileFields() },
+});
+
+const hasOwnText = ({ title, background }) =>
+    isFilled(title) ||
+    filledFields(background).some((name) => background[name] !== getProfileFields()[name]);
 
 export const keepForm = (form) => {
-    const hasText = form && (isFilled(form.title) || countFilledFields(form.background) > 0);
-    const unsaved = hasText ? form : null;
+    const unsaved = form && hasOwnText(form) ? form : null;
     useNewEpisodeStore.setState({ unsaved });
     queueWrite(keyOf("newEpisode"), unsaved);
 };

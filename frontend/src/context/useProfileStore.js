@@ -1,15 +1,20 @@
 import { create } from "zustand";
+import { profileOf } from "../rules/profile";
 import { keyOf } from "../services/storage/keys";
 import { readAppRecord } from "../services/storage/records";
 import { queueWrite } from "../services/storage/writeQueue";
 import { announceChange } from "../services/redraws";
 
+const NO_FIELDS = profileOf();
 const NO_PROFILE = { fields: null, wasOffered: false, updatedAt: null };
 
 /** The show profile record. Read it as `useWatched(() => getProfile().fields)`. */
 const useProfileStore = create(() => NO_PROFILE);
 
 export const getProfile = () => useProfileStore.getState();
+
+/** What a new episode starts with: empty fields, until the host has made a profile. */
+export const getProfileFields = () => getProfile().fields ?? NO_FIELDS;
 
 const setProfile = (profile) => {
     useProfileStore.setState(profile);

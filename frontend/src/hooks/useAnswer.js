@@ -1,4 +1,6 @@
-import { saveAnswer } from "../actions/backgroundEdits";
+import { LIMITS } from "@youliao/contract";
+import { saveAnswer, savedForm } from "../actions/backgroundEdits";
+import { overflowToNotes } from "../actions/notes";
 import { getRecord, selectIsUnreadable, useRecordsStore } from "../context/useRecordsStore";
 import { answerTo } from "../rules/answers";
 import { useField } from "./useField";
@@ -8,11 +10,11 @@ import { useStrings } from "./useStrings";
 export const useAnswer = (episodeId, question, about) => {
     const { groups, storage } = useStrings();
     const isUnreadable = useRecordsStore(selectIsUnreadable(episodeId, "answers"));
-    const field = useField(
-        () => answerTo(getRecord(episodeId, "answers"), question),
-        (answer) => saveAnswer(episodeId, { question, answer, about }),
-    );
-    return isUnreadable
-        ? { ...field, editable: false, error: storage.unreadableTitle(groups.answers) }
-        : field;
+    const write = (answer) => saveAnswer(episodeId, { question, answer, about });
+    const field = useField(() => answerTo(getRecord(episodeId, "answers"), question), write);
+    if (isUnreadable) {
+        return { ...field, editable: false, error: storage.unreadableTitle(groups.answers) };
+    }
+    const overflow = overflowToNotes(savedForm(episodeId), write, question);
+    return { ...field, max: LIMITS.answer, overflow };
 };

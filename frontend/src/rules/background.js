@@ -1,19 +1,22 @@
-import { DEFAULT_MINUTES, isFilled, LIMITS } from "@youliao/contract";
+import { DEFAULT_MINUTES, isFilled, LIMITS, titleSchema } from "@youliao/contract";
+
+const SPEC_TEXT = { kind: "text", max: LIMITS.field, isCounted: true, overflows: true };
 
 /**
  * Every field of a background. `kind` decides its stored shape and `max` is its limit.
  *
  * - `isCounted`: one of the six that the hub counts.
+ * - `overflows`: text over its limit is offered a move to the notes.
  * - `isInProfile`: a new episode starts with the show profile's value.
  * - `isLocal`: never sent as part of a request's `background`.
  */
 export const BACKGROUND_FIELDS = {
-    audience: { kind: "text", max: LIMITS.field, isCounted: true, isInProfile: true },
-    stance: { kind: "text", max: LIMITS.field, isCounted: true },
-    experience: { kind: "text", max: LIMITS.field, isCounted: true },
+    audience: { ...SPEC_TEXT, isInProfile: true },
+    stance: SPEC_TEXT,
+    experience: SPEC_TEXT,
     mustCover: { kind: "points", max: LIMITS.mustCoverItem, isCounted: true },
-    avoid: { kind: "text", max: LIMITS.field, isCounted: true, isInProfile: true },
-    hostPersona: { kind: "text", max: LIMITS.field, isCounted: true, isInProfile: true },
+    avoid: { ...SPEC_TEXT, isInProfile: true },
+    hostPersona: { ...SPEC_TEXT, isInProfile: true },
     notes: { kind: "notes", max: LIMITS.notes },
     targetMinutes: { kind: "minutes", isInProfile: true },
     approach: { kind: "approach", isLocal: true },
@@ -46,9 +49,12 @@ export const COUNTED_FIELDS = fieldNames(({ isCounted }) => isCounted);
 
 export const EMPTY_BACKGROUND = byField(fieldNames(), (name) => kindOf(name).empty);
 
-/** How many of these fields hold some text. */
-export const countFilledFields = (background, names = fieldNames()) =>
-    names.filter((name) => kindOf(name).texts(background[name]).some(isFilled)).length;
+/** Those of these fields that hold some text. */
+export const filledFields = (background, names = fieldNames()) =>
+    names.filter((name) => kindOf(name).texts(background[name]).some(isFilled));
+
+/** Whether an episode can be saved with what was typed as its title. */
+export const isTitle = (typed) => titleSchema.safeParse(typed.trim()).success;
 
 /** The background as the relay takes it, with the answers that have been given. */
 export const backgroundToSend = (background, answers) => ({

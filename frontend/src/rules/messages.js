@@ -4,7 +4,8 @@ const fieldName = ([part, name, index, detail, point], { groups, background, out
     if (part === "title") return groups.episode;
     if (part === "background") {
         const label = fields.within(groups.background, background[name]?.label ?? name);
-        return index === undefined ? label : fields.item(label, index + 1);
+        // Only answers with text are sent, so their positions are not the ones that the host sees.
+        return index === undefined || name === "answers" ? label : fields.item(label, index + 1);
     }
     if (part !== "outline") return groups.script;
     if (!name) return groups.outline;

@@ -1,4 +1,4 @@
-import { MODES, TARGET_MINUTES } from "@youliao/contract";
+import { MODES } from "@youliao/contract";
 import { useRef } from "react";
 import { View } from "react-native";
 import { useStrings } from "../../hooks/useStrings";
@@ -6,20 +6,27 @@ import GenerateButton from "../generation/GenerateButton";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Screen from "../ui/Screen";
+import AnswerList from "./AnswerList";
 import BackgroundChoice from "./BackgroundChoice";
 import BackgroundField from "./BackgroundField";
+import FormPart from "./FormPart";
+import LengthChoice from "./LengthChoice";
 import MustCoverList from "./MustCoverList";
+import NoteList from "./NoteList";
+import { FixedLineFields, VoiceFields } from "./ShowFields";
 import TitleField from "./TitleField";
 
 /**
  * The title and background form, for a new episode or a saved one. Each field reads its own part of
- * `form`, so typing redraws no other. Neither action runs while the title is blank. `title` is
- * what its field starts with, `titleSlot` takes that field's place, and `notice` goes above.
+ * `form`, so typing redraws no other. Neither action runs until the title will do. `title` is
+ * what its field starts with, `titleSlot` takes that field's place, `notice` goes above it, and
+ * `intro` below.
  */
 const BackgroundScreen = ({
     heading,
     form,
     notice,
+    intro,
     titleSlot,
     title,
     onChangeTitle,
@@ -30,8 +37,6 @@ const BackgroundScreen = ({
     const titleField = useRef(null);
 
     const withTitle = (action) => () => (titleField.current?.require() ?? true) && action();
-
-    const field = (name, look) => <BackgroundField form={form} name={name} look={look} />;
 
     const footer = (
         <GenerateButton
@@ -54,34 +59,38 @@ const BackgroundScreen = ({
             {notice}
             <View className="gap-6">
                 {titleSlot || (
-                    <TitleField ref={titleField} initial={title} onChange={onChangeTitle} />
+                    <TitleField
+                        ref={titleField}
+                        form={form}
+                        initial={title}
+                        onChange={onChangeTitle}
+                    />
                 )}
                 <AppText variant="caption" tone="soft" className="border-l-2 border-accent pl-3">
-                    {text.intro}
+                    {intro ?? text.intro}
                 </AppText>
-                {field("audience")}
-                {field("stance")}
-                {field("experience", "tall")}
-                <MustCoverList form={form} />
-                {field("avoid")}
-                {field("hostPersona")}
-                <BackgroundChoice
-                    form={form}
-                    name="targetMinutes"
-                    label={text.length}
-                    options={TARGET_MINUTES.map((value) => ({
-                        value,
-                        label: String(value),
-                        spokenLabel: text.minutes(value),
-                    }))}
-                />
-                <BackgroundChoice
-                    form={form}
-                    name="approach"
-                    label={outline.approach}
-                    hints={text.approachHints}
-                    options={["auto", ...MODES].map((value) => ({ value, label: modes[value] }))}
-                />
+                <BackgroundField form={form} name="experience" look="tall" />
+                <NoteList form={form} />
+                <AnswerList episodeId={form.id} />
+                <FormPart title={text.parts.telling}>
+                    <BackgroundField form={form} name="stance" />
+                    <MustCoverList form={form} />
+                    <LengthChoice form={form} label={text.length} />
+                    <BackgroundChoice
+                        form={form}
+                        name="approach"
+                        label={outline.approach}
+                        hints={text.approachHints}
+                        options={["auto", ...MODES].map((value) => ({
+                            value,
+                            label: modes[value],
+                        }))}
+                    />
+                </FormPart>
+                <FormPart title={text.parts.voice}>
+                    <VoiceFields form={form} />
+                </FormPart>
+                <FixedLineFields form={form} folds />
             </View>
         </Screen>
     );

@@ -1,15 +1,16 @@
 import { askToConfirm } from "../../context/useDialogStore";
 import { useNewEpisode } from "../../hooks/useNewEpisode";
 import { useStrings } from "../../hooks/useStrings";
+import ProfileOffer from "../profile/ProfileOffer";
 import Notice from "../ui/Notice";
 import BackgroundScreen from "./BackgroundScreen";
 
 const NewEpisode = () => {
-    const { library, background } = useStrings();
-    const { form, isResumed, title, setTitle, clear, save, saveAndGenerate } = useNewEpisode();
+    const { library, background, profile } = useStrings();
+    const { form, isResumed, hasProfile, title, lastEpisodeId, ...act } = useNewEpisode();
 
     const startOver = async () => {
-        if (await askToConfirm({ icon: "trash", ...background.clearQuestion })) clear();
+        if (await askToConfirm({ icon: "trash", ...background.clearQuestion })) act.clear();
     };
 
     return (
@@ -18,17 +19,21 @@ const NewEpisode = () => {
             heading={library.newEpisode}
             form={form}
             notice={
-                isResumed && (
-                    <Notice
-                        message={background.resumed}
-                        action={{ label: background.clear, onPress: startOver }}
-                    />
-                )
+                <>
+                    {isResumed && (
+                        <Notice
+                            message={background.resumed}
+                            action={{ label: background.clear, onPress: startOver }}
+                        />
+                    )}
+                    <ProfileOffer episodeId={lastEpisodeId} onMade={act.takeProfile} />
+                </>
             }
+            intro={hasProfile ? profile.applied : undefined}
             title={title}
-            onChangeTitle={setTitle}
-            onSave={save}
-            onGenerate={saveAndGenerate}
+            onChangeTitle={act.setTitle}
+            onSave={act.save}
+            onGenerate={act.saveAndGenerate}
         />
     );
 };

@@ -7,6 +7,7 @@ import { episodeRoute } from "../../hooks/navigation";
 import { useEpisode } from "../../hooks/useEpisode";
 import { generate } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
+import { isTitle } from "../../rules/background";
 import UnreadableNotice from "../UnreadableNotice";
 import BackgroundScreen from "./BackgroundScreen";
 
@@ -15,9 +16,12 @@ const SavedBackground = ({ episodeId }) => {
     const isHeadUnreadable = useEpisode(episodeId, (episode) => episode?.isUnreadable);
     const [originalTitle] = useState(() => getEpisode(episodeId).title);
 
-    // An episode always has a title: while the field is blank, it keeps the one that it had.
-    const changeTitle = (typed) =>
-        touchEpisode(episodeId, { title: isFilled(typed) ? typed.trim() : originalTitle });
+    // An episode always has a title. While the field is blank it keeps the one that it had, and
+    // while the field is too long, the last one that fitted.
+    const changeTitle = (typed) => {
+        if (isTitle(typed)) touchEpisode(episodeId, { title: typed.trim() });
+        else if (!isFilled(typed)) touchEpisode(episodeId, { title: originalTitle });
+    };
 
     return (
         <BackgroundScreen

@@ -11,6 +11,7 @@ import { kindsWith } from "../../rules/records";
 import GenerateButton from "../generation/GenerateButton";
 import JobProgress from "../generation/JobProgress";
 import OpenStudioButton from "../OpenStudioButton";
+import ProfileOffer from "../profile/ProfileOffer";
 import PasteButton from "../script/PasteButton";
 import StageBadge from "../StageBadge";
 import AppText from "../ui/AppText";
@@ -75,6 +76,7 @@ const Hub = ({ episodeId }) => {
                 ))}
             </View>
             {!episode.groups.includes("script") && <PasteButton episodeId={episodeId} />}
+            <ProfileOffer episodeId={episodeId} />
         </Screen>
     );
 };

@@ -3,7 +3,7 @@ import { openEpisodeScreen } from "../../hooks/navigation";
 import { useRecord } from "../../hooks/useEpisode";
 import { groupOf, useFailure, useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
-import { COUNTED_FIELDS, countFilledFields } from "../../rules/background";
+import { COUNTED_FIELDS, filledFields } from "../../rules/background";
 import { formatClock } from "../../rules/formatting";
 import { RECORDS } from "../../rules/records";
 import { verdictOf } from "../../rules/verdict";
@@ -12,8 +12,11 @@ import ListCard from "../ui/ListCard";
 
 const SUMMARIES = {
     background: (background, { hub }) => {
-        const filled = countFilledFields(background, COUNTED_FIELDS);
-        return filled > 0 && hub.fields(filled, COUNTED_FIELDS.length);
+        const filled = filledFields(background, COUNTED_FIELDS).length;
+        const notes = filledFields(background, ["notes"]).length;
+        return [filled && hub.fields(filled, COUNTED_FIELDS.length), notes && hub.withNotes]
+            .filter(Boolean)
+            .join(" · ");
     },
     outline: ({ mode, sections }, { hub, modes }) =>
         `${modes[mode]} · ${hub.sections(sections.length)}`,

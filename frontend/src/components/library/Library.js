@@ -11,7 +11,7 @@ import EpisodeCard from "./EpisodeCard";
 const renderEpisode = ({ item }) => <EpisodeCard episode={item} />;
 
 const Library = () => {
-    const { common, library, settings } = useStrings();
+    const { common, library, profile, settings } = useStrings();
     const episodes = useLibraryStore((state) => state.episodes);
     const isEmpty = episodes.length === 0;
     const create = {
@@ -27,11 +27,19 @@ const Library = () => {
             scrolls={isEmpty}
             footer={!isEmpty && <Button {...create} />}
             actions={
-                <IconButton
-                    icon="settings-outline"
-                    label={settings.title}
-                    onPress={() => router.navigate("/settings")}
-                />
+                <>
+                    <Button
+                        variant="quiet"
+                        icon="radio-outline"
+                        label={profile.title}
+                        onPress={() => router.navigate("/my-show")}
+                    />
+                    <IconButton
+                        icon="settings-outline"
+                        label={settings.title}
+                        onPress={() => router.navigate("/settings")}
+                    />
+                </>
             }
         >
             {isEmpty ? (

@@ -1,40 +1,40 @@
+import { useState } from "react";
 import { useRecord } from "../../hooks/useEpisode";
-import { useStrings } from "../../hooks/useStrings";
-import { OPENING_LINES } from "../../rules/outline";
-import GenerateButton from "../generation/GenerateButton";
+import { useJob } from "../../hooks/useJob";
 import NothingYet from "../generation/NothingYet";
 import WorkScreen from "../generation/WorkScreen";
-import Card from "../ui/Card";
-import ApproachCard from "./ApproachCard";
-import OpeningLine from "./OpeningLine";
-import OutlineSections from "./OutlineSections";
+import LiveOutline from "./LiveOutline";
+import OutlineEditor from "./OutlineEditor";
+import OutlineFooter from "./OutlineFooter";
+import Questions from "./Questions";
 
 const Outline = ({ episodeId }) => {
-    const { outline, script } = useStrings();
-    const exists = useRecord(episodeId, "outline", Boolean);
-    if (!exists) return <NothingYet episodeId={episodeId} group="outline" source="background" />;
+    // A new or restored outline gets a new history, and an edit keeps the one that is there.
+    const version = useRecord(episodeId, "outline", (outline) => outline?.history);
+    const isArriving = useJob(episodeId, (job) => Boolean(job.liveOutline));
+    const [soughtIn, setSoughtIn] = useState(null);
 
+    if (isArriving) {
+        return (
+            <WorkScreen episodeId={episodeId} group="outline">
+                <LiveOutline episodeId={episodeId} />
+            </WorkScreen>
+        );
+    }
+    if (!version) return <NothingYet episodeId={episodeId} group="outline" source="background" />;
+
+    const isSought = soughtIn === version;
     const footer = (
-        <GenerateButton
-            task={{ episodeId, kind: "script", opensResult: true }}
-            label={script.generate}
+        <OutlineFooter
+            episodeId={episodeId}
+            isSought={isSought}
+            onSeek={() => setSoughtIn(version)}
         />
     );
-
     return (
         <WorkScreen episodeId={episodeId} group="outline" footer={footer}>
-            <ApproachCard episodeId={episodeId} />
-            <Card className="gap-4">
-                {OPENING_LINES.map((name) => (
-                    <OpeningLine key={name} episodeId={episodeId} name={name} />
-                ))}
-            </Card>
-            <OutlineSections episodeId={episodeId} />
-            <GenerateButton
-                variant="secondary"
-                task={{ episodeId, kind: "outline" }}
-                label={outline.regenerate}
-            />
+            <OutlineEditor episodeId={episodeId} version={version} />
+            <Questions episodeId={episodeId} isSought={isSought} />
         </WorkScreen>
     );
 };

@@ -1,8 +1,10 @@
-import { isFilled, LIMITS } from "@youliao/contract";
+import { LIMITS } from "@youliao/contract";
 import { View } from "react-native";
-import { askToDelete } from "../../context/useDialogStore";
-import { addOutlineSection, editOutlineSections } from "../../actions/outlineEdits";
-import { getRecord } from "../../context/useRecordsStore";
+import {
+    addOutlineSection,
+    editOutlineSections,
+    removeOutlineSection,
+} from "../../actions/outlineEdits";
 import { useSectionIds } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";
 import { moveItem } from "../../rules/lists";
@@ -12,17 +14,10 @@ import ReorderList from "../ui/ReorderList";
 import SectionFields from "./SectionFields";
 
 const OutlineSections = ({ episodeId }) => {
-    const { outline: text, work } = useStrings();
+    const { outline: text } = useStrings();
     const ids = useSectionIds(episodeId, "outline");
 
-    const remove = async (index) => {
-        const { id, heading, points } = getRecord(episodeId, "outline").sections[index];
-        const hasText = [heading, ...points].some(isFilled);
-        if (hasText && !(await askToDelete(work.deleteTitle(text.section(index + 1)), heading))) {
-            return;
-        }
-        editOutlineSections(episodeId, (sections) => sections.filter((item) => item.id !== id));
-    };
+    const remove = (index) => removeOutlineSection(episodeId, index);
 
     return (
         <View className="gap-2">

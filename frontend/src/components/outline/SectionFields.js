@@ -1,80 +1,80 @@
 import { LIMITS } from "@youliao/contract";
-import { memo, useState } from "react";
+import { memo } from "react";
 import { View } from "react-native";
 import { editOutlineSection } from "../../actions/outlineEdits";
 import { getRecord } from "../../context/useRecordsStore";
-import { useField } from "../../hooks/useField";
-import { useSection } from "../../hooks/useSections";
+import { useRows } from "../../hooks/useRows";
 import { useStrings } from "../../hooks/useStrings";
-import { removeAt, replaceAt } from "../../rules/lists";
+import { useWatched } from "../../hooks/useWatched";
 import { findSection } from "../../rules/script";
+import BoundField from "../BoundField";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
-import TextField from "../ui/TextField";
+import Bullet from "./Bullet";
+import SectionLength from "./SectionLength";
 
-const Field = ({ read, write, ...props }) => <TextField {...props} {...useField(read, write)} />;
-
-/** The heading and points of one section of the outline. */
+/** The heading, points and length of one section of the outline. */
 const SectionFields = ({ episodeId, sectionId, position }) => {
     const { list, outline: text } = useStrings();
-    const section = useSection(episodeId, "outline", sectionId);
-    const [addedAt, setAddedAt] = useState(null);
-    if (!section) return null;
-
-    const { points } = section;
     const current = () => findSection(getRecord(episodeId, "outline"), sectionId);
-    const change = (edit) => editOutlineSection(episodeId, sectionId, edit);
-    const changePoints = (edit) => change((now) => ({ points: edit(now.points) }));
+    const change = (changes) => editOutlineSection(episodeId, sectionId, changes);
+    const minutes = useWatched(() => current()?.minutes);
+    const { rows, add, remove } = useRows(
+        () => current()?.points,
+        (points) => change({ points }),
+    );
 
-    const addPoint = () => {
-        setAddedAt(points.length);
-        changePoints((all) => [...all, ""]);
+    const renderPoint = ({ id, isNew, read, write }, index) => {
+        const name = text.point(position, index + 1);
+        return (
+            <View key={id} className="-mr-3 flex-row">
+                <Bullet />
+                <View className="flex-1">
+                    <BoundField
+                        label={name}
+                        isLabelHidden
+                        look="bare"
+                        multiline
+                        autoFocus={isNew && !read()}
+                        placeholder={text.pointExample}
+                        max={LIMITS.point}
+                        read={read}
+                        write={write}
+                    />
+                </View>
+                <IconButton
+                    icon="close"
+                    tone="muted"
+                    label={list.remove(name)}
+                    onPress={() => remove(index, name)}
+                />
+            </View>
+        );
     };
 
     return (
         <View className="gap-1">
-            <Field
+            <BoundField
                 label={text.heading(position)}
                 isLabelHidden
                 look="heading"
                 multiline
                 placeholder={text.headingExample}
-                read={() => current()?.heading}
                 max={LIMITS.heading}
-                write={(typed) => change(() => ({ heading: typed }))}
+                read={() => current()?.heading}
+                write={(heading) => change({ heading })}
             />
-            {points.map((point, index) => (
-                <View key={index} className="-mr-3 flex-row">
-                    <View className="mr-3 mt-5 h-1.5 w-1.5 rounded-full bg-danger" />
-                    <View className="flex-1">
-                        <Field
-                            label={text.point(position, index + 1)}
-                            isLabelHidden
-                            look="bare"
-                            multiline
-                            autoFocus={index === addedAt && !point}
-                            placeholder={text.pointExample}
-                            read={() => current()?.points[index]}
-                            max={LIMITS.point}
-                            write={(typed) => changePoints((all) => replaceAt(all, index, typed))}
-                        />
-                    </View>
-                    <IconButton
-                        icon="close"
-                        tone="muted"
-                        label={list.remove(text.point(position, index + 1))}
-                        onPress={() => changePoints((all) => removeAt(all, index))}
-                    />
-                </View>
-            ))}
-            <Button
-                variant="quiet"
-                icon="add"
-                label={text.addPoint}
-                disabled={points.length >= LIMITS.points}
-                onPress={addPoint}
-                className="-mb-2 -ml-3 self-start"
-            />
+            {rows.map(renderPoint)}
+            <View className="-mb-2 -ml-3 flex-row flex-wrap items-center justify-between">
+                <Button
+                    variant="quiet"
+                    icon="add"
+                    label={text.addPoint}
+                    disabled={rows.length >= LIMITS.points}
+                    onPress={add}
+                />
+                <SectionLength minutes={minutes} />
+            </View>
         </View>
     );
 };

@@ -6,6 +6,7 @@ import * as generation from "./generation";
 import * as library from "./library";
 import * as outline from "./outline";
 import * as review from "./review";
+import * as profile from "./profile";
 import * as script from "./script";
 import * as settings from "./settings";
 import * as shared from "./shared";
@@ -20,6 +21,7 @@ const AREAS = [
     generation,
     library,
     outline,
+    profile,
     review,
     script,
     settings,

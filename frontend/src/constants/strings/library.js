@@ -18,6 +18,7 @@ export const zhHant = {
         unreadable: "資料讀不出來",
         written: "已完成",
         fields: (filled, all) => `已填 ${filled} / ${all} 項`,
+        withNotes: "有筆記",
         sections: (count) => `${count} 段`,
         takes: (count) => `${count} 個錄音`,
         empty: {
@@ -49,6 +50,7 @@ export const en = {
         unreadable: "Can't be read",
         written: "Written",
         fields: (filled, all) => `${filled} of ${all} filled`,
+        withNotes: "With notes",
         sections: (count) => counted(count, "section"),
         takes: (count) => counted(count, "take"),
         empty: {

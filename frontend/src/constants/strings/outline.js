@@ -1,3 +1,5 @@
+import { counted } from "./counted";
+
 export const zhHant = {
     outline: {
         generate: "產生大綱",
@@ -8,11 +10,15 @@ export const zhHant = {
         approach: "切入方式",
         approachLine: (mode) => `這一集走${mode}：`,
         modeSources: { auto: "依主題自動判斷", user: "由你指定" },
+        otherChosen: (chosen, mode) =>
+            `你選了${chosen}，這份大綱還是${mode}。重新產生就會改用${chosen}。`,
         forWhom: "講給誰聽",
         takeaway: "聽完帶走什麼",
         claim: "這一集的主張",
+        thread: "串起整集的線",
+        about: (time) => `約 ${time}`,
         sections: "段落",
-        sectionsHint: (min, max) => `${min} 到 ${max} 段，拖曳左邊的把手可以調整順序。`,
+        sectionsHint: (min, max) => `${min} 到 ${max} 段，文字可以直接改，順序可以拖。`,
         section: (position) => `第 ${position} 段`,
         heading: (position) => `第 ${position} 段標題`,
         points: (position) => `第 ${position} 段的要點`,
@@ -21,6 +27,17 @@ export const zhHant = {
         pointExample: "這一段要講什麼",
         addPoint: "新增要點",
         addSection: "新增段落",
+        questions: {
+            invite: (count) => `先回答 ${count} 個問題，講稿會更像你`,
+            inviteWhenShort: (count) =>
+                count ? `素材還不太夠，先回答 ${count} 個問題` : "素材還不太夠，看看缺什麼",
+            title: "這幾件事只有你知道",
+            hint: "一兩句就夠，會直接寫進講稿。不扣次數，想跳過也可以。",
+            hintAfterScript: "講稿已經寫好了。現在補的回答，重寫時才會用上。",
+            answered: (count, all) => `已答 ${count} / ${all}`,
+            shortfall: (reason) => `${reason}\n講稿不會灌水，素材不夠就會短一點。`,
+            addMaterial: "補素材或改長度",
+        },
     },
 };
 
@@ -34,9 +51,13 @@ export const en = {
         approach: "Approach",
         approachLine: (mode) => `${mode}: `,
         modeSources: { auto: "Chosen from the topic", user: "Chosen by you" },
+        otherChosen: (chosen, mode) =>
+            `You chose ${chosen}, and this outline is still ${mode}. Regenerating will use ${chosen}.`,
         forWhom: "Who it is for",
         takeaway: "What listeners take away",
         claim: "The episode's claim",
+        thread: "The thread",
+        about: (time) => `About ${time}`,
         sections: "Sections",
         sectionsHint: (min, max) => `${min} to ${max} sections. Drag a handle to reorder them.`,
         section: (position) => `Section ${position}`,
@@ -47,5 +68,16 @@ export const en = {
         pointExample: "What to say here",
         addPoint: "Add a point",
         addSection: "Add a section",
+        questions: {
+            invite: (count) => `Answer ${counted(count, "question")} for a script that is yours`,
+            inviteWhenShort: (count) =>
+                `Thin material: ${count ? `answer ${counted(count, "question")}` : "see what is missing"}`,
+            title: "Only you know these",
+            hint: "A sentence or two goes straight into the script. It is free, and you can skip any.",
+            hintAfterScript: "The script is written. A new answer is used at the next rewrite.",
+            answered: (count, all) => `${count} of ${all}`,
+            shortfall: (reason) => `${reason}\nThe script is never padded, so it will run short.`,
+            addMaterial: "Add material or change the length",
+        },
     },
 };

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "expo-router/testing-library";
+import { TextInput } from "react-native";
 import { disk } from "../mocks/disk";
 import { relay } from "../mocks/relay";
 import {
@@ -13,7 +14,7 @@ import {
     waitASecond,
     zh,
 } from "../support/app";
-import { BACKGROUND, seedEpisode } from "../support/seeds";
+import { BACKGROUND, OUTLINE, seedEpisode } from "../support/seeds";
 
 const { mustCover, experience } = zh.background;
 const heads = () => [...disk.rows.keys()].filter((key) => key.includes("/episode/"));
@@ -91,10 +92,10 @@ test("text over a limit is saved whole, and only generating waits for it", async
     expect(disk.record("background/e1").experience).toBe(long);
 
     await tap(zh.outline.generate);
-    expect(screen.getByText("背景的「親身經驗與素材」超過 2,000 字，請先精簡。")).toBeOnTheScreen();
+    expect(screen.getByText(/^「親身經驗與素材」最多 2,000 字/)).toBeOnTheScreen();
     expect(relay.to("/outline")).toEqual([]);
 
-    await tapInDialog(zh.common.ok);
+    await tapInDialog("我自己刪");
     await type(experience.label, "😭".repeat(2000));
     await tap(zh.outline.generate);
     expect(relay.to("/outline")).toHaveLength(1);
@@ -132,6 +133,60 @@ test("a saved episode keeps its title while the field is blank", async () => {
     await type(zh.groups.episode, "");
     await waitASecond();
     expect(disk.record("episode/e1").title).toBe("原本的標題");
+});
+
+test("a removed must-cover point comes back in its place", async () => {
+    seedEpisode({ background: { ...BACKGROUND, mustCover: ["一", "二", "三"] } });
+    await openApp("/background?id=e1");
+    await type(mustCover.item(2), "二改");
+    await tap(zh.list.remove(mustCover.item(2)));
+    await tap(zh.list.remove(mustCover.item(1)));
+    expect(screen.getByLabelText(mustCover.item(1))).toHaveDisplayValue("三");
+
+    await tap(zh.list.undo);
+    await tap(zh.list.undo);
+    await waitASecond();
+    expect(disk.record("background/e1").mustCover).toEqual(["一", "二改", "三"]);
+    expect(screen.getByLabelText(mustCover.item(2))).toHaveDisplayValue("二改");
+});
+
+test("Save refuses a new episode's title of 120 characters, and keeps it in the field", async () => {
+    await openApp("/new-episode");
+    await type(zh.groups.episode, "長".repeat(120));
+    await tap(zh.common.save);
+    await waitASecond();
+    expect(screen).toHavePathname("/new-episode");
+    expect(screen.getByText(zh.background.titleTooLong(80))).toBeOnTheScreen();
+    expect(disk.record("newEpisode").title).toHaveLength(120);
+    expect(heads()).toEqual([]);
+
+    await type(zh.groups.episode, ` ${"😭".repeat(80)} `);
+    await tap(zh.common.save);
+    expect(heads()).toHaveLength(1);
+});
+
+test("a saved episode does not take a title of 120 characters", async () => {
+    seedEpisode({ title: "原本的標題" });
+    await openApp("/background?id=e1");
+    await type(zh.groups.episode, "長".repeat(120));
+    await tap(zh.common.save);
+    await waitASecond();
+    expect(screen).toHavePathname("/background");
+    expect(disk.record("episode/e1").title).toBe("原本的標題");
+});
+
+test("the material comes first", async () => {
+    await openApp("/new-episode");
+    const inputs = screen.UNSAFE_getAllByType(TextInput).map(({ props }) => props["aria-label"]);
+    expect(inputs.slice(0, 2)).toEqual([zh.groups.episode, experience.label]);
+});
+
+test("with an outline there, the form's button opens it and spends nothing", async () => {
+    seedEpisode({ outline: OUTLINE });
+    await openApp("/background?id=e1");
+    await tap(zh.work.open(zh.groups.outline));
+    expect(screen.getByLabelText(zh.outline.claim)).toHaveDisplayValue(OUTLINE.claim);
+    expect(relay.to("/outline")).toEqual([]);
 });
 
 test("Save returns to the hub with the changes showing", async () => {

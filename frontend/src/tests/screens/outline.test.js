@@ -73,7 +73,6 @@ test("the script is written from the outline as the host left it", async () => {
     await type(zh.outline.heading(4), "新的一段");
     await tap(zh.list.moveUp(zh.outline.section(4)));
     await tap(zh.list.remove(zh.outline.section(1)));
-    await tapInDialog(zh.common.delete);
     await tap(zh.script.generate);
     const { outline } = relay.last("/script").body;
     expect(outline.claim).toBe("我的主張");

@@ -7,8 +7,8 @@ import { useStrings } from "../../hooks/useStrings";
 import AppText from "../ui/AppText";
 import TextField from "../ui/TextField";
 
-/** One of the three lines that every outline opens with. */
-const OpeningLine = ({ episodeId, name }) => {
+/** One of the three lines that every outline opens with, or its thread, which `isOptional`. */
+const OutlineLine = ({ episodeId, name, isOptional }) => {
     const { common, outline: text } = useStrings();
     const field = useField(
         () => getRecord(episodeId, "outline")?.[name],
@@ -26,10 +26,10 @@ const OpeningLine = ({ episodeId, name }) => {
                 multiline
                 {...field}
                 max={LIMITS.outlineLine}
-                error={isFilled(field.value) ? undefined : common.required}
+                error={isOptional || isFilled(field.value) ? undefined : common.required}
             />
         </View>
     );
 };
 
-export default OpeningLine;
+export default OutlineLine;
