@@ -28,7 +28,11 @@ export const scriptTask = {
     group: "script",
     call: "script",
     steps: DRAFTING_STEPS,
-    request: (work) => ({ ...briefOf(work), outline: work.outline }),
+    // The outline's questions are for the host. The writer gets those that have an answer.
+    request: ({ outline, ...work }) => ({
+        ...briefOf(work),
+        outline: outline && { ...outline, questions: undefined },
+    }),
     replacesEdits: ({ script }) => script?.sections.some(({ isEdited }) => isEdited),
 
     run: (job) => {
