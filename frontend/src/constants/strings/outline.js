@@ -32,7 +32,7 @@ export const zhHant = {
             inviteWhenShort: (count) =>
                 count ? `素材還不太夠，先回答 ${count} 個問題` : "素材還不太夠，看看缺什麼",
             title: "這幾件事只有你知道",
-            hint: "一兩句就夠，會直接寫進講稿。不扣次數，想跳過也可以。",
+            hint: "一兩句就夠，會直接寫進講稿。不扣額度，想跳過也可以。",
             hintAfterScript: "講稿已經寫好了。現在補的回答，重寫時才會用上。",
             answered: (count, all) => `已答 ${count} / ${all}`,
             shortfall: (reason) => `${reason}\n講稿不會灌水，素材不夠就會短一點。`,

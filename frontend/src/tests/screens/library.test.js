@@ -20,7 +20,7 @@ test("acceptance 1: a fresh install shows the empty library and no sign-up", asy
     await openApp();
     expect(screen.getByText("還沒有集數")).toBeOnTheScreen();
     const labels = screen.getAllByRole("button").map(({ props }) => props.accessibilityLabel);
-    expect(labels).toEqual([zh.settings.title, zh.library.newEpisode]);
+    expect(labels).toEqual([zh.profile.title, zh.settings.title, zh.library.newEpisode]);
 });
 
 test("acceptance 2: an episode saved with only a title is listed as a draft", async () => {
