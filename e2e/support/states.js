@@ -114,6 +114,14 @@ const WALKS = {
         await see("paused", button(page, t.studio.resume));
         await button(page, t.common.back).click();
         await see("leaving", page.getByRole("dialog"));
+        await answerDialog(page, t.studio.leaving.cancelLabel);
+        await button(page, t.studio.resume).click();
+        await see("recording", page.getByRole("meter"));
+        await untilSecond(page, 4);
+        await button(page, t.studio.stop).click();
+        await button(page, t.studio.play(t.studio.takeName(3))).click();
+        await button(page, t.studio.pausePlaying(t.studio.takeName(3))).click();
+        await see("playing", page.getByRole("slider"));
     },
 
     "studio with no script or microphone": async ({ page, context, t, open, see }) => {

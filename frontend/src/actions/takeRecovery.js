@@ -90,7 +90,7 @@ export const deleteTake = async ({ id, episodeId, fileUri }) => {
 };
 
 const tellRecovered = (recovered, isAnyLeft) => {
-    const { title, leftTitle, playable, damaged, left } = getStrings().studio.recovery;
+    const { title, troubleTitle, playable, damaged, left } = getStrings().studio.recovery;
     const lines = recovered.map(({ take, isPlayable }) =>
         (isPlayable ? playable : damaged)({
             episode: getEpisode(take.episodeId)?.title,
@@ -98,10 +98,11 @@ const tellRecovered = (recovered, isAnyLeft) => {
             length: formatClock(take.durationMs),
         }),
     );
+    const isAllWell = !isAnyLeft && recovered.every(({ isPlayable }) => isPlayable);
     tell({
         icon: "mic",
-        tone: recovered.every(({ isPlayable }) => isPlayable) && !isAnyLeft ? "success" : "warning",
-        title: recovered.length > 0 ? title : leftTitle,
+        tone: isAllWell ? "success" : "warning",
+        title: isAllWell ? title : troubleTitle,
         message: [...lines, ...(isAnyLeft ? [left] : [])].join("\n"),
     });
 };

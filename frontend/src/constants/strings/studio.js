@@ -64,7 +64,7 @@ export const zhHant = {
         },
         recovery: {
             title: "已救回錄音",
-            leftTitle: "有一段錄音還沒存好",
+            troubleTitle: "有一段錄音沒存好",
             playable: ({ episode, name, length }) =>
                 `「${episode}」上次沒存完的錄音，已存成「${name}」，長 ${length}。`,
             damaged: ({ episode, name, length }) =>
@@ -168,7 +168,7 @@ export const en = {
         },
         recovery: {
             title: "Take recovered",
-            leftTitle: "A take isn't saved yet",
+            troubleTitle: "A take wasn't fully saved",
             playable: ({ episode, name, length }) =>
                 `An unfinished take of “${episode}” is now saved as “${name}”, ${length} long.`,
             damaged: ({ episode, name, length }) =>
