@@ -6,26 +6,28 @@ const ENDS_SENTENCE = /[。！？!?\n][」』）”]*$/;
 /**
  * Cuts a section's text after the sentence of each standing passage, so that what the check says
  * can stand right under it. A block runs from `start` to `end`, and its `passage` is quoted at `at`.
- * Passages that quote nothing, or overlap an earlier one, are `unplaced`.
+ * Passages that quote nothing, or overlap a line edit or an earlier one, are `unplaced`.
  *
  * @returns {{blocks: {start: number, end: number, passage?: object, at?: number}[], unplaced: object[]}}
  */
 export const reviewBlocks = (section) => {
     const { body } = section;
     const standing = standingPassages(section);
+    const isEdit = ({ replacement }) => replacement !== undefined;
     const placed = [];
-    standing
-        .filter(({ quote }) => quote)
-        .map((passage) => ({ passage, at: body.indexOf(passage.quote) }))
-        .sort((a, b) => a.at - b.at)
-        .forEach((item) => {
-            const last = placed[placed.length - 1];
-            if (!last || item.at >= last.at + last.passage.quote.length) placed.push(item);
-        });
+    for (const passage of [
+        ...standing.filter(isEdit),
+        ...standing.filter((item) => !isEdit(item)),
+    ]) {
+        const at = body.indexOf(passage.quote);
+        const quoteEnd = at + passage.quote.length;
+        const isFree = placed.every((other) => quoteEnd <= other.at || other.quoteEnd <= at);
+        if (passage.quote && isFree) placed.push({ passage, at, quoteEnd });
+    }
+    placed.sort((a, b) => a.at - b.at);
 
     let start = 0;
-    const blocks = placed.map(({ passage, at }, index) => {
-        const quoteEnd = at + passage.quote.length;
+    const blocks = placed.map(({ passage, at, quoteEnd }, index) => {
         const rest = ENDS_SENTENCE.test(passage.quote)
             ? ""
             : body.slice(quoteEnd, placed[index + 1]?.at).match(REST_OF_SENTENCE)[0];
@@ -37,4 +39,22 @@ export const reviewBlocks = (section) => {
         blocks: start < body.length ? [...blocks, { start, end: body.length }] : blocks,
         unplaced: standing.filter((passage) => !placed.some((item) => item.passage === passage)),
     };
+};
+
+const CLAUSE = /[^，。！？、；：,!?\n]*(?:[，。！？、；：,!?\n][」』）”]*|$)/g;
+
+/** A line edit as the clauses that change, `before` and `after`, between those that stay. */
+export const changeOf = ({ quote, replacement }) => {
+    const [before, after] = [quote, replacement].map((text) => text.match(CLAUSE).filter(Boolean));
+    const areAlike = (at) => before.length > 0 && before.at(at) === after.at(at);
+    let [head, tail] = ["", ""];
+    while (areAlike(0)) {
+        head += before.shift();
+        after.shift();
+    }
+    while (areAlike(-1)) {
+        tail = before.pop() + tail;
+        after.pop();
+    }
+    return { head, before: before.join(""), after: after.join(""), tail };
 };

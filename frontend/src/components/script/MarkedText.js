@@ -1,6 +1,7 @@
 import { Text } from "react-native";
 import { COLORS, tint } from "../../constants/theme";
 import { markedRuns } from "../../rules/review";
+import { changeOf } from "../../rules/reviewBlocks";
 import AppText from "../ui/AppText";
 import { MARK_TONES } from "./marks";
 
@@ -20,12 +21,19 @@ export const Runs = ({ runs, from = 0, to = Infinity }) =>
     });
 
 /** A line edit inside a text: what goes is struck out, and what comes follows it. */
-export const Change = ({ passage: { quote, replacement } }) => (
-    <>
-        <Text style={{ color: COLORS.muted, textDecorationLine: "line-through" }}>{quote}</Text>
-        {replacement ? <Text style={styleOf("success")}>{replacement}</Text> : null}
-    </>
-);
+export const Change = ({ passage }) => {
+    const { head, before, after, tail } = changeOf(passage);
+    return (
+        <>
+            {head}
+            <Text style={{ color: COLORS.muted, textDecorationLine: "line-through" }}>
+                {before}
+            </Text>
+            <Text style={styleOf("success")}>{after}</Text>
+            {tail}
+        </>
+    );
+};
 
 /** A section's text, with its placeholders, numbers to confirm and flagged passages in colour. */
 const MarkedText = ({ section }) => (

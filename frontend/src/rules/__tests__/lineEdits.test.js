@@ -2,7 +2,7 @@ import { array, boolean, constantFrom, nat, record } from "fast-check";
 import { holdsFor, hostText } from "../../tests/support/properties";
 import { applyEdits, withEditsUndone } from "../lineEdits";
 import { readingOrder } from "../readingOrder";
-import { reviewBlocks } from "../reviewBlocks";
+import { changeOf, reviewBlocks } from "../reviewBlocks";
 import { modelSection, withTypedBody } from "../script";
 import { withSectionAdded, withSectionBack, withSectionRemoved } from "../scriptSections";
 import { withNewScript } from "../scriptVersions";
@@ -72,6 +72,22 @@ test("review blocks join back to the text, and every passage is shown once", () 
         for (const { start, end, passage } of placed) {
             expect(section.body.slice(start, end)).toContain(passage.quote);
         }
+    });
+});
+
+test("an edit shows only the clauses that change, and loses no character", () => {
+    expect(
+        changeOf({ quote: "那天，我進行了賣出，手在抖。", replacement: "那天，我賣了，手在抖。" }),
+    ).toEqual({
+        head: "那天，",
+        before: "我進行了賣出，",
+        after: "我賣了，",
+        tail: "手在抖。",
+    });
+    holdsFor(hostText, hostText, hostText, (shared, old, fresh) => {
+        const [quote, replacement] = [old, fresh].map((text) => shared + text + shared);
+        const { head, before, after, tail } = changeOf({ quote, replacement });
+        expect([head + before + tail, head + after + tail]).toEqual([quote, replacement]);
     });
 });
 
