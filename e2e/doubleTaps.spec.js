@@ -1,6 +1,14 @@
 import { expect, test } from "./support/fixtures.js";
-import { BACKGROUND, episodeOf, openWith, OUTLINE, SAMPLE } from "./support/records.js";
-import { button, card, field, fillNewEpisode, shown } from "./support/steps.js";
+import {
+    BACKGROUND,
+    episodeOf,
+    openWith,
+    OUTLINE,
+    SAMPLE,
+    scriptOf,
+    stored,
+} from "./support/records.js";
+import { button, card, field, fillNewEpisode, shown, untilSecond } from "./support/steps.js";
 
 test.use({ hasTouch: true });
 
@@ -42,6 +50,22 @@ test("on a bin, it takes one point and not the one that moves up", async ({ page
     await openWith(page, "/background?id=e1", episodeOf());
     await doubleTap(button(page, "移除重點 1"));
     await expect(field(page, "重點 1")).toHaveValue(BACKGROUND.mustCover[1]);
+});
+
+test("on Record it records, and on Stop it starts no rehearsal", async ({ page }) => {
+    await openWith(page, "/studio?id=e1", episodeOf({ script: scriptOf() }));
+    await doubleTap(button(page, "錄音"));
+    await untilSecond(page, 2);
+    await doubleTap(button(page, "停止"));
+    await expect(button(page, "試讀")).toBeVisible();
+    await expect.poll(() => stored(page, "recordings")).toHaveLength(1);
+});
+
+test("on a stepper, it steps twice", async ({ page }) => {
+    const settings = { fontSize: 24, scrollSpeed: 3, uiLanguage: "zh-Hant" };
+    await openWith(page, "/studio?id=e1", { ...episodeOf({ script: scriptOf() }), settings });
+    await doubleTap(button(page, "放大字級"));
+    await expect.poll(() => stored(page, "settings")).toMatchObject({ fontSize: 32 });
 });
 
 test("on Back, it goes back once", async ({ page }) => {

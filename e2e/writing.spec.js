@@ -39,24 +39,35 @@ test("text shows while the script is still being written", async ({ page, relay 
     await expect(field(page, "第 5 段內文")).toHaveValue(/^這是示範文字/);
 });
 
-for (const [step, doing] of [
-    ["script", "正在寫講稿…"],
-    ["bland", "正在檢查有沒有空話…"],
-]) {
-    test(`Cancel during /${step} hangs up, keeps the old script and costs nothing`, async ({
-        page,
-        relay,
-    }) => {
-        relay.hold(step);
-        await openWith(page, "/script?id=e1", episodeOf({ outline: OUTLINE, script: scriptOf() }));
-        await button(page, "全部重寫").click();
-        await expect(shown(page, doing)).toBeVisible();
-        await expect.poll(() => pathsOf(relay)).toContain(`/${step}`);
-        await button(page, "取消").click();
+const regenerateAll = async (page, relay, heldStep) => {
+    relay.hold(heldStep);
+    await openWith(page, "/script?id=e1", episodeOf({ outline: OUTLINE, script: scriptOf() }));
+    await button(page, "全部重寫").click();
+    await expect.poll(() => pathsOf(relay)).toContain(`/${heldStep}`);
+};
 
-        await expect(field(page, "第 1 段內文")).toHaveValue(SAMPLE.bodies[0]);
-        await expect(shown(page, "本月還剩 5 次").first()).toBeVisible();
-        await expect.poll(() => relay.cancelled).toEqual([step]);
-        await expect.poll(() => stored(page, "script")).toMatchObject(scriptOf());
-    });
-}
+test("Cancel while writing hangs up, keeps the old script and costs nothing", async ({
+    page,
+    relay,
+}) => {
+    await regenerateAll(page, relay, "script");
+    await button(page, "取消").click();
+
+    await expect(field(page, "第 1 段內文")).toHaveValue(SAMPLE.bodies[0]);
+    await expect(shown(page, "本月還剩 5 次")).toBeVisible();
+    await expect.poll(() => relay.cancelled).toEqual(["script"]);
+    await expect.poll(() => stored(page, "script")).toMatchObject(scriptOf());
+});
+
+test("Skip the check hangs up, keeps the new draft unchecked and counts it", async ({
+    page,
+    relay,
+}) => {
+    await regenerateAll(page, relay, "bland");
+    await button(page, "跳過檢查").click();
+
+    await expect(field(page, "第 1 段內文")).toHaveValue(/^這是示範文字/);
+    await expect(shown(page, "尚未檢查")).toBeVisible();
+    await expect(shown(page, "本月還剩 4 次")).toBeVisible();
+    await expect.poll(() => relay.cancelled).toEqual(["bland"]);
+});

@@ -53,6 +53,20 @@ export const PASSAGE = {
     question: "帳號鎖了之後，你在座位上做了什麼？",
 };
 
+export const LINE_EDIT = {
+    kind: "wording",
+    quote: "我對此感到十分意外。",
+    replacement: "我整個愣住。",
+    reason: "唸起來像公文。",
+    question: "",
+};
+
+export const FIXED_LINES = {
+    opening: "哈囉（笑），這裡是《下班以後》。",
+    sponsor: "本集由**好眠枕**贊助，折扣碼 SLEEP３５０。",
+    signOff: "我们下週見👋",
+};
+
 /** The sample script with a placeholder, a passage to improve and a number to confirm. */
 export const FLAGGED_SCRIPT = scriptOf(
     SAMPLE.bodies

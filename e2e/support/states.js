@@ -2,14 +2,17 @@ import { LIMITS } from "@youliao/contract";
 import {
     BACKGROUND,
     episodeOf,
+    FIXED_LINES,
     FLAGGED_SCRIPT,
     historyOf,
+    LINE_EDIT,
     openWith,
     OUTLINE,
     PASSAGE,
     PLACEHOLDER,
     quotaOf,
     SAMPLE,
+    scriptOf,
     showNotesOf,
     takesOf,
 } from "./records.js";
@@ -19,7 +22,15 @@ const LONG_TITLE = SAMPLE.title.repeat(8).slice(0, LIMITS.title);
 const FULL = {
     outline: { ...OUTLINE, history: historyOf([{ ...OUTLINE, claim: SAMPLE.title }]) },
     script: { ...FLAGGED_SCRIPT, blandStatus: "failed", attempts: 2 },
-    showNotes: showNotesOf(SAMPLE.bodies[0]),
+    showNotes: {
+        ...showNotesOf(SAMPLE.bodies[0]),
+        heldBack: [
+            {
+                line: "https://example.com/a-long-address-that-nobody-gave",
+                reason: "講稿裡沒有這個網址。",
+            },
+        ],
+    },
     recordings: takesOf(312_000, 4_000_000),
 };
 
@@ -81,7 +92,37 @@ const WALKS = {
         await open("script", FULL);
         await button(page, t.verdicts.failed).click();
         await field(page, t.review.answerTo(PASSAGE.question)).fill("澆了仙人掌");
-        await see("passages", shown(page, PASSAGE.reason));
+        await see("passages", button(page, t.review.rewriteWithAnswer));
+        await button(page, t.list.jump).click();
+        await see("jump list", page.getByRole("dialog"));
+        await page.keyboard.press("Escape");
+        await button(page, t.script.menu(t.outline.section(1))).click();
+        await see("section menu", page.getByRole("dialog"));
+    },
+
+    "script being edited": async ({ page, t, open, see }) => {
+        const edited = { body: SAMPLE.bodies[0] + LINE_EDIT.quote, passages: [LINE_EDIT] };
+        await open("script", {
+            background: { ...BACKGROUND, ...FIXED_LINES },
+            script: scriptOf([edited, edited]),
+        });
+        await see("line edits", button(page, t.review.applyAll(2)));
+        await button(page, t.review.dismissWhat(LINE_EDIT.quote)).first().click();
+        await see("undo", button(page, t.review.next));
+        await button(page, t.script.regenerateSection).first().click();
+        await page.getByRole("checkbox").first().click();
+        await see("instruction", field(page, t.rewrite.how));
+        await button(page, t.rewrite.start).click();
+        await see("choosing", shown(page, t.rewrite.flagged(1)));
+        await button(page, t.rewrite.take).click();
+        await button(page, t.versions.counted(t.versions.earlier, 1)).click();
+        await see("history", button(page, t.versions.restore));
+    },
+
+    "pasting a script": async ({ page, t, open, see }) => {
+        await open("paste-script", FULL);
+        await field(page, t.paste.label).fill(SAMPLE.bodies[0]);
+        await see("pasted", shown(page, t.paste.later));
     },
 
     "script being written": async ({ page, relay, t, open, see }) => {

@@ -8,8 +8,9 @@ import { create } from "zustand";
  */
 export const useUndoStore = create(() => ({ offers: [] }));
 
-export const offerUndo = (message, undo) =>
-    useUndoStore.setState(({ offers }) => ({ offers: [...offers, { message, undo }] }));
+/** `onward`, as `{label, onPress}`, is a second button for where to go from there. */
+export const offerUndo = (message, undo, onward) =>
+    useUndoStore.setState(({ offers }) => ({ offers: [...offers, { message, undo, onward }] }));
 
 export const undoLast = () => {
     const { offers } = useUndoStore.getState();

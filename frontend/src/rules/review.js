@@ -1,8 +1,18 @@
 import { findPlaceholders } from "@youliao/contract";
 
+/** A mere remark on words that a line edit rewrites says nothing that the edit doesn't. */
+const isAnsweredByEdit = ({ passages }, { kind, quote, question, replacement }) =>
+    replacement === undefined &&
+    quote !== "" &&
+    !question &&
+    !["invented", "avoid"].includes(kind) &&
+    passages.some((other) => other.replacement !== undefined && other.quote.includes(quote));
+
 /** An open passage stands until its quote is edited away. With no quote, something is missing. */
 export const isStanding = (section, passage) =>
-    passage.state === "open" && section.body.includes(passage.quote);
+    passage.state === "open" &&
+    section.body.includes(passage.quote) &&
+    !isAnsweredByEdit(section, passage);
 
 export const standingPassages = (section) =>
     section.passages.filter((passage) => isStanding(section, passage));

@@ -3,8 +3,17 @@ import { standingPassages } from "./review";
 const REST_OF_SENTENCE = /^[^。！？!?\n]*[。！？!?]*[」』）”]*/;
 const ENDS_SENTENCE = /[。！？!?\n][」』）”]*$/;
 
+const LONGEST_LEAD = 60;
+
+/** Where the block of a quote begins: with its paragraph, or in a long one with its sentence. */
+const leadEnd = (body, start, at) => {
+    const before = body.slice(start, at);
+    const after = (marks) => start + Math.max(...marks.map((mark) => before.lastIndexOf(mark))) + 1;
+    return at - after(["\n"]) <= LONGEST_LEAD ? after(["\n"]) : after(["\n", "。"]);
+};
+
 /**
- * Cuts a section's text after the sentence of each standing passage, so that what the check says
+ * Cuts a section's text around the sentence of each standing passage, so that what the check says
  * can stand right under it. A block runs from `start` to `end`, and its `passage` is quoted at `at`.
  * Passages that quote nothing, or overlap a line edit or an earlier one, are `unplaced`.
  *
@@ -27,13 +36,14 @@ export const reviewBlocks = (section) => {
     placed.sort((a, b) => a.at - b.at);
 
     let start = 0;
-    const blocks = placed.map(({ passage, at, quoteEnd }, index) => {
+    const blocks = placed.flatMap(({ passage, at, quoteEnd }, index) => {
         const rest = ENDS_SENTENCE.test(passage.quote)
             ? ""
             : body.slice(quoteEnd, placed[index + 1]?.at).match(REST_OF_SENTENCE)[0];
-        const block = { start, end: quoteEnd + rest.length, passage, at };
-        start = block.end;
-        return block;
+        const lead = { start, end: leadEnd(body, start, at) };
+        start = quoteEnd + rest.length;
+        const block = { start: lead.end, end: start, passage, at };
+        return lead.end > lead.start ? [lead, block] : [block];
     });
     return {
         blocks: start < body.length ? [...blocks, { start, end: body.length }] : blocks,

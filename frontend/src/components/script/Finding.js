@@ -5,10 +5,10 @@ import AppText from "../ui/AppText";
 const TONES = { invented: "danger", avoid: "danger", missing: "warning" };
 
 /** What kind of thing the check found, and its reason. */
-const Finding = ({ passage: { kind, reason } }) => {
+const Finding = ({ passage: { kind, reason }, className }) => {
     const { kinds } = useStrings().review;
     return (
-        <View>
+        <View className={className}>
             <AppText variant="label" tone={TONES[kind] ?? "generation"}>
                 {kinds[kind] ?? kinds.generic}
             </AppText>

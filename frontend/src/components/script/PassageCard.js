@@ -9,6 +9,7 @@ import Button from "../ui/Button";
 import TextField from "../ui/TextField";
 import Finding from "./Finding";
 import { Change } from "./MarkedText";
+import { useShowPassages } from "./useShowPassages";
 
 /** The answer is saved as it is typed, in a record of its own that outlives the passage. */
 const Question = ({ episodeId, section, question }) => {
@@ -43,34 +44,44 @@ const Question = ({ episodeId, section, question }) => {
 };
 
 /** What the check said about one passage. Unless it `isPlaced` under its quote, it shows that. */
-const PassageCard = ({ episodeId, section, passage, isPlaced, ref }) => {
+const PassageCard = ({ episodeId, section, passage, isPlaced }) => {
     const { review } = useStrings();
+    const showPassages = useShowPassages(episodeId);
     const { quote, replacement, reason, question } = passage;
     const isEdit = isApplicable(section.body, passage);
+    const settle = (action) => () =>
+        action(episodeId, section.id, passage, () => showPassages(section.order));
+    const dismiss = (
+        <Button
+            variant="quiet"
+            label={review.dismiss}
+            aria-label={review.dismissWhat(quote || reason)}
+            onPress={settle(dismissPassage)}
+        />
+    );
+
     return (
-        <View ref={ref} collapsable={false} className="gap-2 rounded-card bg-panel p-3">
-            <Finding passage={passage} />
+        <View className="gap-2 rounded-card bg-panel p-3">
+            <View className="flex-row items-start gap-2">
+                <Finding passage={passage} className="flex-1" />
+                {!isEdit && dismiss}
+            </View>
             {!isPlaced && quote ? (
                 <AppText tone="soft">{isEdit ? <Change passage={passage} /> : quote}</AppText>
             ) : null}
             {isFilled(question) && <Question {...{ episodeId, section, question }} />}
-            <View className="flex-row flex-wrap justify-end gap-2">
-                <Button
-                    variant="quiet"
-                    label={review.dismiss}
-                    aria-label={review.dismissWhat(quote || reason)}
-                    onPress={() => dismissPassage(episodeId, section.id, passage)}
-                />
-                {isEdit && (
+            {isEdit && (
+                <View className="flex-row flex-wrap justify-end gap-2">
+                    {dismiss}
                     <Button
                         variant="compact"
                         icon="checkmark"
                         label={review.apply}
                         aria-label={review.applyWhat(quote, replacement)}
-                        onPress={() => applyEdit(episodeId, section.id, passage)}
+                        onPress={settle(applyEdit)}
                     />
-                )}
-            </View>
+                </View>
+            )}
         </View>
     );
 };

@@ -1,6 +1,7 @@
 import { LIMITS } from "@youliao/contract";
 import { addSection } from "../../actions/scriptSections";
 import { restorePreviousScript } from "../../actions/versions";
+import { dropUndoOffers } from "../../context/useUndoStore";
 import { useRecord } from "../../hooks/useEpisode";
 import { useJob } from "../../hooks/useJob";
 import { useStrings } from "../../hooks/useStrings";
@@ -29,6 +30,7 @@ const ScriptActions = ({ episodeId }) => {
 
     const restore = () => {
         restorePreviousScript(episodeId);
+        dropUndoOffers();
         page.toTop();
     };
 

@@ -1,7 +1,6 @@
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { applyAllEdits } from "../../actions/lineEdits";
-import { getRecord } from "../../context/useRecordsStore";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useRecord } from "../../hooks/useEpisode";
 import { useJob } from "../../hooks/useJob";
@@ -18,7 +17,7 @@ import GenerateButton from "../generation/GenerateButton";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
-import { usePlaces } from "./places";
+import { useShowPassages } from "./useShowPassages";
 import VerdictChip from "./VerdictChip";
 
 const TotalLength = ({ episodeId }) => {
@@ -58,7 +57,7 @@ const ScriptSummary = ({ episodeId }) => {
         episodeId,
         ({ task }) => ["script", "check"].includes(task.kind) && !task.sectionId,
     );
-    const places = usePlaces();
+    const showPassages = useShowPassages(episodeId);
     const needsCheck = ["unchecked", "stale"].includes(verdict);
     const status = isChecking && needsCheck ? "checking" : verdict;
     useAnnouncement(verdicts[status]);
@@ -66,11 +65,6 @@ const ScriptSummary = ({ episodeId }) => {
     const explain = () => {
         if (status === "failed" && !wasRewritten) return review.explanations.failedUnrewritten;
         return review.explanations[status === "unchecked" && isDraft ? "draft" : status];
-    };
-    const showPassages = () => {
-        const { sections } = getRecord(episodeId, "script");
-        const first = sections.find((section) => standingPassages(section).length);
-        if (first) places.visit(first.id, (card) => card.review());
     };
     const generateButton = (kind, props) => (
         <GenerateButton variant="compact" hidesAllowance task={{ episodeId, kind }} {...props} />

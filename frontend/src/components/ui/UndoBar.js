@@ -15,7 +15,7 @@ const UndoBar = () => {
     return (
         <View
             role="status"
-            className="mx-2 my-2 flex-row items-center rounded-card bg-divider pl-4"
+            className="mx-2 my-1 flex-row items-center rounded-card bg-divider pl-4"
         >
             <AppText variant="caption" numberOfLines={2} className="flex-1">
                 {offer.message}
@@ -27,6 +27,7 @@ const UndoBar = () => {
                 label={list.undo}
                 onPress={undoLast}
             />
+            {offer.onward && <Button variant="quiet" tone="generation" {...offer.onward} />}
             <IconButton icon="close" label={list.closeUndo} onPress={dropUndoOffers} />
         </View>
     );

@@ -15,7 +15,7 @@ export const zhHant = {
         target: (minutes) => `目標 ${minutes} 分鐘`,
         outlineChanged: "大綱後來改過了。想照新的大綱寫，請按最下面的「全部重寫」。",
         fixed: { opening: "開場白", sponsor: "贊助口播", signOff: "結尾語" },
-        fixedHint: "一字不改，到「背景」修改",
+        fixedHint: "照「背景」裡的原文",
         toSummary: "長度和檢查結果",
         toActions: "整份講稿的選項",
         menu: (name) => `${name}的選項`,

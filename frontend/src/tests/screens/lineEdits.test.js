@@ -126,6 +126,14 @@ test("a dismissed edit is left out of Apply all, and undo brings it back", async
     expect(button(applyLabel(CUT))).toBeOnTheScreen();
 });
 
+test("a remark on words that an edit rewrites is no second suggestion", async () => {
+    await startCheck();
+    const remark = edit(0, "賣出的動作");
+    await meanwhile(() => relay.last("/bland").answer(checkOf(remark, REWORD)));
+    expect(button(zh.review.seeAll(1))).toBeOnTheScreen();
+    expect(screen.queryByText(remark.reason)).toBeNull();
+});
+
 test("an editor's words are not sent as the host's own", async () => {
     await openChecked();
     await tap(applyLabel(CUT));

@@ -32,7 +32,7 @@ test("acceptance 6: offline, generate buttons are off and say why, and the edito
     await card(page, SAMPLE.title).click();
     await card(page, "講稿").click();
 
-    await expect(shown(page, "需要網路連線")).toHaveCount(count);
+    await expect(shown(page, "需要網路連線")).toHaveCount(1);
     await expect(generators.and(page.locator(":disabled"))).toHaveCount(count);
     await bodyOf(page, 1).fill("沒有網路也能改稿。");
     await expect.poll(() => storedBodies(page)).toContain("沒有網路也能改稿。");
@@ -74,20 +74,21 @@ test("an answer to a passage's question joins the material, and rewrites only th
     await button(page, "通過").click();
     await expect(shown(page, PASSAGE.question)).toBeInViewport();
     await field(page, `回答：${PASSAGE.question}`).fill(answer);
-    await button(page, "加進我的素材").click();
-    await expect(shown(page, "已加進素材")).toBeVisible();
-    await button(page, "重寫這一段").nth(1).click();
+    await button(page, "照這個回答重寫").click();
+    await expect(shown(page, "檢查過了")).toBeVisible();
+    expect(await storedBodies(page)).toEqual(before);
+    await button(page, "用新的").click();
 
     await expect(bodyOf(page, 2)).toHaveValue(/^這是重寫過的/);
     await expect(shown(page, PASSAGE.question)).toHaveCount(0);
     await expect
         .poll(() => storedBodies(page))
         .toEqual(before.with(1, await bodyOf(page, 2).inputValue()));
-    const { experience } = await stored(page, "background");
-    expect(experience).toContain(SAMPLE.background.experience);
-    expect(experience).toContain(answer);
+    const answers = [{ question: PASSAGE.question, answer }];
+    expect(await stored(page, "answers")).toMatchObject(answers);
     expect(relay.calls).toMatchObject([
-        { path: "/script/section", body: { index: 1, background: { experience } } },
+        { path: "/script/section", body: { index: 1, background: { answers } } },
+        { path: "/bland" },
     ]);
 });
 
