@@ -2,6 +2,7 @@ import { countSpoken } from "@youliao/contract";
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { declineRewrite, takeRewrite } from "../../actions/scriptEdits";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useJob } from "../../hooks/useJob";
 import { useSection } from "../../hooks/useSections";
 import { useStrings } from "../../hooks/useStrings";
@@ -31,6 +32,8 @@ const Waiting = ({ episodeId, section }) => {
         if (isChecking) return text.checking;
         return rewrite.review ? text.clean : text.unchecked;
     };
+    useAnnouncement(status());
+
     const choose = (action) => () => {
         action(episodeId, sectionId);
         places.follow(sectionId);
