@@ -3,8 +3,11 @@ import { renderPrompt } from "../../prompts/index.js";
 import { shareLength } from "./length.js";
 import { writeSections } from "./sections.js";
 
-/** Models count punctuation whatever they are told, and speech has a mark every five characters. */
-const WITH_PUNCTUATION = 1.2;
+/**
+ * Models keep to a count of sentences, and fall a fifth short of a count of characters. A spoken
+ * sentence has about 12, so this aims a tenth short: pressed for the last tenth, they pad.
+ */
+const CHARS_A_SENTENCE = 13.3;
 
 /** Writes the outline's sections that come after those already `written`. */
 export const draftScript = async ({ outline, written = [] }, job) => {
@@ -29,10 +32,7 @@ export const draftScript = async ({ outline, written = [] }, job) => {
             brief,
             outline,
             script: scriptOf(bodies),
-            places: asked.map((place) => ({
-                ...place,
-                typed: Math.round(place.chars * WITH_PUNCTUATION),
-            })),
+            places: asked.map(({ number, chars }) => ({ number, sentences: Math.round(chars / CHARS_A_SENTENCE) })),
             from,
             to,
             count,
