@@ -37,14 +37,14 @@ describe("one writer", () => {
         const background = { targetMinutes: 20, sponsor: "廣".repeat(300), opening: "嗨 😀" };
         const [{ prompt }] = (await write(t, [], { request: { outline, background } })).calls;
         assert.match(prompt, /大約 4500 個字/);
-        assert.match(prompt, /第 1 段 45 句。第 2 段 180 句。第 3 段 113 句。/);
+        assert.match(prompt, /第 1 段 720 字（約 50 句）。第 2 段 2880 字.*第 3 段 1800 字/);
         assert.match(prompt, /不要再打招呼[^]*第 1 段之後會接贊助/);
     });
 
     test("thin material is not given a count to fill for each section", async (t) => {
         const outline = { ...sampleOutline(), shortfall: "只夠三分鐘" };
         const [{ prompt }] = (await write(t, [], { request: { outline } })).calls;
-        assert.doesNotMatch(prompt, /第 1 段 \d+ 句/);
+        assert.doesNotMatch(prompt, /第 1 段 \d+ 字/);
     });
 
     for (const [name, before] of [

@@ -3,11 +3,15 @@ import { renderPrompt } from "../../prompts/index.js";
 import { shareLength } from "./length.js";
 import { writeSections } from "./sections.js";
 
-/**
- * Models keep to a count of sentences, and fall a fifth short of a count of characters. A spoken
- * sentence has about 12, so this aims a tenth short: pressed for the last tenth, they pad.
- */
-const CHARS_A_SENTENCE = 13.3;
+const WITH_PUNCTUATION = 1.2;
+const CHARS_A_SENTENCE = 12;
+
+/** A model falls a quarter short of a rough length, so it gets one in the units that it counts. */
+const asModelsCount = ({ number, chars }) => ({
+    number,
+    typed: Math.round(chars * WITH_PUNCTUATION),
+    sentences: Math.round(chars / CHARS_A_SENTENCE),
+});
 
 /** Writes the outline's sections that come after those already `written`. */
 export const draftScript = async ({ outline, written = [] }, job) => {
@@ -32,7 +36,7 @@ export const draftScript = async ({ outline, written = [] }, job) => {
             brief,
             outline,
             script: scriptOf(bodies),
-            places: asked.map(({ number, chars }) => ({ number, sentences: Math.round(chars / CHARS_A_SENTENCE) })),
+            places: asked.map(asModelsCount),
             from,
             to,
             count,
