@@ -11,7 +11,9 @@ const CONTENT_FIELDS = [
     ...["title", "background", "outline", "script", "feedback", "index"],
     ...["audience", "stance", "experience", "mustCover", "avoid", "hostPersona", "targetMinutes"],
     ...["mode", "modeReason", "forWhom", "takeaway", "claim", "sections", "heading", "points"],
-    ...["body", "kind", "sectionIndex", "quote", "reason", "question"],
+    ...["body", "kind", "sectionIndex", "quote", "reason", "question", "replacement"],
+    ...["notes", "answers", "answer", "opening", "sponsor", "signOff"],
+    ...["thread", "minutes", "hostText", "instruction"],
 ];
 
 const fieldsIn = (value) => {
@@ -29,7 +31,10 @@ const makeWholeEpisode = async (page) => {
     await button(page, "產生講稿").click();
     await expect(shown(page, "已改寫一次")).toBeVisible();
     await button(page, "重寫這一段").last().click();
-    await expect(field(page, "第 3 段內文")).toHaveValue(/^這是重寫過的/);
+    await button(page, "更口語").click();
+    await button(page, "開始重寫").click();
+    await expect(shown(page, "檢查過了")).toBeVisible();
+    await button(page, "用新的").click();
     await button(page, "進錄音室").click();
     await recordTake(page, 2);
     await button(page, "播放「錄音 1」").click();
@@ -68,7 +73,16 @@ test("a whole episode's work contacts only the app and the relay, with no audio 
     expect(headerNames.filter((name) => !BROWSERS_OWN_HEADER.test(name))).toEqual([]);
 
     const uploads = sent.filter(({ method }) => method !== "GET");
-    const paths = ["outline", "script", "bland", "script", "bland", "script/section", "shownotes"];
+    const paths = [
+        "outline",
+        "script",
+        "bland",
+        "script",
+        "bland",
+        "script/section",
+        "bland",
+        "shownotes",
+    ];
     expect(uploads.map(({ url }) => url.href)).toEqual(paths.map((path) => `${relay.url}/${path}`));
     const fields = uploads.flatMap(({ body }) => fieldsIn(JSON.parse(body)));
     expect(fields.filter((name) => !CONTENT_FIELDS.includes(name))).toEqual([]);

@@ -135,6 +135,14 @@ const WALKS = {
         await see("failed", shown(page, t.generation.failed));
     },
 
+    versions: async ({ page, t, open, see }) => {
+        await open("outline", FULL);
+        await button(page, t.versions.counted(t.versions.earlier, 1)).click();
+        await see("folded", button(page, t.versions.restore));
+        await button(page, t.versions.showAll).click();
+        await see("whole", button(page, t.versions.showLess));
+    },
+
     "show notes": async ({ page, context, t, open, see }) => {
         await open("show-notes", FULL);
         await see("full", button(page, t.common.copy));

@@ -43,6 +43,7 @@ export const scriptTask = {
         const keepWritten = (written) =>
             save("partialScript", () => (written?.length ? { ...partial, written } : null));
         let stored;
+        if (work.partialScript && !isResumed) keepWritten([]);
 
         return driveDrafting(job, request, {
             from: { written: isResumed ? work.partialScript.written : undefined },
