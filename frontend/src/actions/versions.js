@@ -7,21 +7,22 @@ import {
     withPreviousScript,
     withSectionVersion,
 } from "../rules/scriptVersions";
-import { showNotesVersions } from "../rules/showNotes";
+import { bodyVersions } from "../rules/versions";
 import { dismissFailure } from "./jobs";
 
 const HISTORIES = {
     outline: outlineVersions,
-    showNotes: showNotesVersions,
     script: {
         list: (script, id) => (id ? sectionVersions(script, id) : removedVersions(script)),
         restore: withSectionVersion,
     },
 };
 
+const historyOf = (group) => HISTORIES[group] ?? bodyVersions;
+
 /** What can be restored in a record. For a script: of one section, or else of the removed ones. */
 export const listVersions = (group, record, sectionId) =>
-    record ? HISTORIES[group].list(record, sectionId) : [];
+    record ? historyOf(group).list(record, sectionId) : [];
 
 const restore = (episodeId, group, change) => {
     changeRecord(episodeId, group, (record) => record && change(record));
@@ -29,7 +30,7 @@ const restore = (episodeId, group, change) => {
 };
 
 export const restoreVersion = (episodeId, group, versionId) =>
-    restore(episodeId, group, (record) => HISTORIES[group].restore(record, versionId));
+    restore(episodeId, group, (record) => historyOf(group).restore(record, versionId));
 
 /** A failed check's Try again was for the script that goes, so its notice goes too. */
 export const restorePreviousScript = (episodeId) => {

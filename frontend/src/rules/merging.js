@@ -1,6 +1,6 @@
 import { outlineVersions } from "./outline";
 import { withTextKept } from "./scriptVersions";
-import { showNotesVersions } from "./showNotes";
+import { bodyVersions } from "./versions";
 
 // How a backup's records join those on the phone. Of two records the newer stands, and what the
 // host typed in the older one goes into its history.
@@ -37,7 +37,6 @@ const JOINS = {
     script: keepingVersions(
         (script) => script.sections.reduce((all, { id }) => withTextKept(all, id), script).history,
     ),
-    showNotes: ofWhole(showNotesVersions),
 };
 
 /** Whether one of an episode's records was edited later under `head` than under `other`. */
@@ -50,5 +49,5 @@ export const isEditedLater = (kind, head, other) => {
 export const joinRecords = (kind, own, backedUp, isBackupNewer) => {
     if (!own || !backedUp) return own ?? backedUp;
     const [newer, older] = isBackupNewer ? [backedUp, own] : [own, backedUp];
-    return JOINS[kind] ? JOINS[kind](newer, older, isBackupNewer) : newer;
+    return (JOINS[kind] ?? ofWhole(bodyVersions))(newer, older, isBackupNewer);
 };

@@ -1,7 +1,4 @@
 import { isFilled } from "@youliao/contract";
-import { wholeVersions } from "./versions";
-
-export const showNotesVersions = wholeVersions(({ body }) => body);
 
 /** The generated notes, and under them the show's footer word for word. */
 export const withFooter = (body, footer) => (isFilled(footer) ? `${body}\n\n${footer}` : body);

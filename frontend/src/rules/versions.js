@@ -55,3 +55,6 @@ export const wholeVersions = (textOf) => {
             current.history.filter(({ content }) => textOf(content) !== textOf(current)),
     };
 };
+
+/** The history of a record that is one text, its `body`, as the show notes are. */
+export const bodyVersions = wholeVersions(({ body }) => body);

@@ -1,4 +1,5 @@
-import { showNotesVersions, withFooter } from "../../rules/showNotes";
+import { withFooter } from "../../rules/showNotes";
+import { bodyVersions } from "../../rules/versions";
 import { getBackground } from "../backgroundEdits";
 
 export const showNotesTask = {
@@ -17,7 +18,7 @@ export const showNotesTask = {
         const body = withFooter(reply.body, getBackground(episodeId).footer);
         const { heldBack = [] } = reply;
         const fresh = { episodeId, body, heldBack, updatedAt: new Date().toISOString() };
-        save("showNotes", (current) => showNotesVersions.replace(current, fresh));
+        save("showNotes", (current) => bodyVersions.replace(current, fresh));
         count();
     },
 };

@@ -26,7 +26,6 @@ const PREVIEWS = {
             ]),
         ].join("\n"),
     script: ({ heading, body }) => `${heading}\n${body}`.trim(),
-    showNotes: ({ body }) => body,
 };
 
 const VersionCard = ({ group, version: { savedAt, isEdited, content }, onRestore }) => {
@@ -45,7 +44,7 @@ const VersionCard = ({ group, version: { savedAt, isEdited, content }, onRestore
                 </AppText>
             </View>
             <AppText tone="soft" selectable numberOfLines={isWhole ? undefined : FOLDED_LINES}>
-                {PREVIEWS[group](content, strings)}
+                {PREVIEWS[group]?.(content, strings) ?? content.body}
             </AppText>
             <View className="flex-row flex-wrap justify-between gap-2">
                 <Button

@@ -22,7 +22,6 @@ const SUMMARIES = {
         `${modes[mode]} · ${hub.sections(sections.length)}`,
     script: (script, { hub, verdicts }) =>
         `${hub.sections(script.sections.length)} · ${verdicts[verdictOf(script)]}`,
-    showNotes: (_notes, { hub }) => hub.written,
     recordings: (takes, { hub }) => {
         const total = takes.reduce((sum, { durationMs }) => sum + durationMs, 0);
         return `${hub.takes(takes.length)} · ${formatClock(total)}`;
@@ -33,7 +32,11 @@ const SUMMARIES = {
 const HubRow = ({ episodeId, group }) => {
     const strings = useStrings();
     const { common, groups, hub } = strings;
-    const summary = useRecord(episodeId, group, (data) => data && SUMMARIES[group](data, strings));
+    const summary = useRecord(
+        episodeId,
+        group,
+        (data) => data && (SUMMARIES[group]?.(data, strings) ?? hub.written),
+    );
     const isUnreadable = useRecordsStore(selectIsUnreadable(episodeId, group));
     const isRunning = useJob(episodeId, groupOf) === group;
     const failure = useFailure(episodeId);
@@ -42,7 +45,7 @@ const HubRow = ({ episodeId, group }) => {
         if (isUnreadable) return [hub.unreadable, "danger"];
         if (isRunning) return [hub.working, "generation"];
         if (failure && groupOf(failure) === group) return [hub.failed, "danger"];
-        return summary ? [summary, "soft"] : [hub.empty[group], "muted"];
+        return summary ? [summary, "soft"] : [hub.empty[group] ?? hub.notGenerated, "muted"];
     };
     const [status, tone] = describe();
 

@@ -46,7 +46,6 @@ export const zhHant = {
             recheck: "正在複查改寫的結果…",
             lineEdits: "正在找可以改得更好的句子…",
             section: "正在重寫這一段…",
-            showNotes: "正在整理節目筆記…",
         },
     },
     fields: {
@@ -111,7 +110,6 @@ export const en = {
             recheck: "Checking the rewrite…",
             lineEdits: "Looking for lines to improve…",
             section: "Rewriting the section…",
-            showNotes: "Writing show notes…",
         },
     },
     fields: {

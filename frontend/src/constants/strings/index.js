@@ -30,7 +30,17 @@ const AREAS = [
     studio,
 ];
 
-const tableOf = (language) => Object.assign({}, ...AREAS.map((area) => area[language]));
+/** An area may add entries to a group that another has begun. */
+const merged = (table, additions) =>
+    Object.entries(additions).reduce(
+        (all, [name, entry]) => ({
+            ...all,
+            [name]: name in all ? merged(all[name], entry) : entry,
+        }),
+        table,
+    );
+
+const tableOf = (language) => AREAS.map((area) => area[language]).reduce(merged);
 
 /** One table for each of `LANGUAGES`. An entry is a string, or a function that makes one. */
 export const STRINGS = { "zh-Hant": tableOf("zhHant"), en: tableOf("en") };

@@ -27,7 +27,6 @@ export const zhHant = {
         answers: "回答",
         outline: "大綱",
         script: "講稿",
-        showNotes: "節目筆記",
         recordings: "錄音",
     },
     storage: {
@@ -82,7 +81,6 @@ export const en = {
         answers: "Answers",
         outline: "Outline",
         script: "Script",
-        showNotes: "Show Notes",
         recordings: "Recordings",
     },
     storage: {

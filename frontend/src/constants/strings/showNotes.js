@@ -1,6 +1,8 @@
 import { counted } from "./counted";
 
 export const zhHant = {
+    groups: { showNotes: "節目筆記" },
+    generation: { doing: { showNotes: "正在整理節目筆記…" } },
     showNotes: {
         generate: "產生節目筆記",
         regenerate: "重新產生節目筆記",
@@ -12,6 +14,8 @@ export const zhHant = {
 };
 
 export const en = {
+    groups: { showNotes: "Show Notes" },
+    generation: { doing: { showNotes: "Writing show notes…" } },
     showNotes: {
         generate: "Generate show notes",
         regenerate: "Regenerate show notes",

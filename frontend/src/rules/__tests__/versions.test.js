@@ -1,12 +1,12 @@
 import { array, boolean } from "fast-check";
 import { holdsFor } from "../../tests/support/properties";
-import { showNotesVersions } from "../showNotes";
+import { bodyVersions } from "../versions";
 
 test("a history keeps every typed version, and only the last ten of the others", () =>
     holdsFor(array(boolean(), { maxLength: 60, size: "max" }), (edits) => {
         const all = edits.map((isEdited, at) => ({ body: `第${at}版`, isEdited }));
         const { history } = [...all, { body: "最新的" }].reduce(
-            (current, { body, isEdited }) => showNotesVersions.replace(current, { body }, isEdited),
+            (current, { body, isEdited }) => bodyVersions.replace(current, { body }, isEdited),
             null,
         );
         const bodies = (versions, isEdited) =>

@@ -53,7 +53,7 @@ const replyTo = ({ path, body }, mark, score) => {
     const sections = (body.script ?? body.outline)?.sections;
     const passages = [{ sectionIndex: 0, quote: "", reason: "空泛。", question: "" }];
     return {
-        "/outline": { ...OUTLINE, claim: mark },
+        "/outline": { ...OUTLINE, claim: mark, questions: [{ sectionIndex: 1, question: mark }] },
         "/shownotes": { body: mark },
         "/script/section": { heading: "", body: mark },
         "/script": { sections: sections?.map(({ heading }) => ({ heading, body: mark })) },
