@@ -33,6 +33,11 @@ export default defineConfig([
     globalIgnores(["**/dist", "**/.expo", "**/.cache", "frontend/android", "frontend/ios"]),
     js.configs.recommended,
     { files: ["frontend/**"], extends: [expo] },
+    {
+        // Expo's settings would resolve a module to its .web.js twin, which may export less.
+        files: ["frontend/**"],
+        settings: { "import/resolver": { node: { extensions: [".js", ".ts", ".tsx"] } } },
+    },
     { ignores: ["frontend/**"], plugins: { import: importPlugin } },
     {
         ignores: ["frontend/app/**", "frontend/src/**", "contract/src/**"],
@@ -41,6 +46,7 @@ export default defineConfig([
     { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
     {
         rules: {
+            "import/named": "error",
             "import/no-cycle": ["error", { ignoreExternal: true }],
             "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones }],
             "no-irregular-whitespace": ["error", { skipRegExps: true, skipTemplates: true }],

@@ -11,7 +11,7 @@ export const zhHant = {
         earlier: "先前的版本",
         removed: "移除的段落",
         counted: (title, count) => `${title}（${count}）`,
-        hint: "還原不算次數，現在的內容也會留下來。你改過的版本會一直保留。",
+        hint: "還原不扣額度，現在的內容也會留下來。你改過的版本會一直保留。",
         typed: "你改過",
         generated: "AI 寫的",
         showAll: "看全文",
