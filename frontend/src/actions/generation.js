@@ -19,7 +19,7 @@ import { prepareRequest, TASKS } from "./tasks";
 import { getWork } from "./work";
 
 /** Says what keeps something from being generated. A field that is at fault scrolls into view. */
-const explainRefusal = (message) => {
+export const explainRefusal = (message) => {
     const title = getStrings().generation.notYet;
     tell({ icon: "create", tone: "warning", title, message, isRefusal: true });
     return "refused";
