@@ -37,3 +37,29 @@ test("outline sections are reordered by dragging, with their points", async ({ p
         .poll(() => stored(page, "outline"))
         .toMatchObject({ sections: [{ ...second, order: 0 }, { ...first, order: 1 }, ...rest] });
 });
+
+test.describe("by touch, on a small phone", () => {
+    test.use({ hasTouch: true, viewport: { width: 320, height: 568 } });
+
+    test("a card held at the window's edge scrolls the page, down to the last place", async ({
+        page,
+    }) => {
+        await openWith(page, "/outline?id=e1", episodeOf({ outline: OUTLINE }));
+        const handle = page.getByTestId("drag-0");
+        await handle.evaluate((element) => element.scrollIntoView({ block: "center" }));
+        const box = await handle.boundingBox();
+        const devtools = await page.context().newCDPSession(page);
+        const touch = (type, y) =>
+            devtools.send("Input.dispatchTouchEvent", {
+                type,
+                touchPoints: y ? [{ x: box.x + 22, y }] : [],
+            });
+        await touch("touchStart", box.y + 22);
+        for (const y of [350, 400, 450]) await touch("touchMove", y);
+        const topOf = async (card) => (await page.getByTestId(card).boundingBox()).y;
+        await expect.poll(async () => (await topOf("drag-4")) < (await topOf("drag-0"))).toBe(true);
+        await touch("touchEnd");
+
+        await expect(field(page, "第 5 段標題")).toHaveValue(OUTLINE.sections[0].heading);
+    });
+});
