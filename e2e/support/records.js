@@ -10,12 +10,22 @@ const numbered = (sections) =>
 
 export const BACKGROUND = { ...SAMPLE.background, targetMinutes: 5, approach: "auto" };
 
-export const OUTLINE = {
-    ...SAMPLE.outline,
+/** The relay's outline as it is stored. */
+export const outlineOf = ({ sections, questions = [], ...lines }) => ({
+    ...lines,
     modeSource: "auto",
     generatedAt: SAVED_AT,
-    sections: numbered(SAMPLE.outline.sections),
-};
+    sections: numbered(sections),
+    questions: questions.map(({ question, sectionIndex }) => ({
+        question,
+        sectionId: `s${sectionIndex}`,
+    })),
+});
+
+export const OUTLINE = outlineOf(SAMPLE.outline);
+
+/** The show profile's record, by key. */
+export const profileOf = (fields) => ({ profile: { fields, updatedAt: SAVED_AT } });
 
 /** A script that has passed. Each section is its text, or `{body}` with any other of its fields. */
 export const scriptOf = (given = SAMPLE.bodies) => {

@@ -67,6 +67,39 @@ const WALKS = {
         await see("refused", page.getByRole("dialog"));
     },
 
+    "notes and answers": async ({ page, t, open, see }) => {
+        const notes = [SAMPLE.bodies[0], "長".repeat(LIMITS.notes)].map((text, id) => ({
+            id: `n${id}`,
+            text,
+        }));
+        const answers = [{ question: PASSAGE.question, answer: "澆了仙人掌" }];
+        await open("background", { background: { ...BACKGROUND, notes }, answers });
+        await button(page, t.field.open(t.background.notes.item(1))).click();
+        await see("over their limit", button(page, t.field.close));
+        await button(page, t.list.remove(t.background.notes.item(2))).click();
+        await button(page, t.background.fixedLines.add).click();
+        await see("removed", button(page, t.list.undo));
+    },
+
+    "my show": async ({ page, t, open, see }) => {
+        await open("new-episode", {});
+        await see("offered", button(page, t.profile.offer.accept));
+        await open("episode", {});
+        await button(page, t.profile.offer.accept).click();
+        await see("made", button(page, t.profile.offer.open));
+        await button(page, t.profile.offer.open).click();
+        await see("form", button(page, t.profile.done));
+    },
+
+    "outline arriving": async ({ page, relay, t, open, see }) => {
+        await open("outline", { background: { ...BACKGROUND, experience: "" } });
+        const release = relay.hold("outline");
+        await button(page, t.outline.generate).click();
+        await see("arriving", shown(page, t.outline.section(3)));
+        release();
+        await see("asking", button(page, t.outline.questions.inviteWhenShort(2)));
+    },
+
     hub: async ({ page, t, open, see }) => {
         await open("episode", { ...FULL, title: LONG_TITLE });
         await see("full", button(page, t.script.openStudio));
