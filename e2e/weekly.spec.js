@@ -64,3 +64,15 @@ for (const [way, askForOutline] of Object.entries(WAYS)) {
         }
     });
 }
+
+test("on a small phone, a paste shows its way to the notes, and then where it went", async ({
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openWith(page, "/new-episode", {});
+    await field(page, "親身經驗與素材").fill(CHAT);
+    await expect(button(page, "移到筆記")).toBeInViewport();
+    await button(page, "移到筆記").tap();
+    await expect(button(page, "展開筆記 1")).toBeInViewport();
+    await expect(field(page, "親身經驗與素材")).toHaveValue("");
+});

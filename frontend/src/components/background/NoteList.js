@@ -1,5 +1,5 @@
 import { LIMITS } from "@youliao/contract";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { addNote, removeNote, writeNote } from "../../actions/notes";
 import { useStrings } from "../../hooks/useStrings";
@@ -12,13 +12,30 @@ import Button from "../ui/Button";
 import FoldingField from "../ui/FoldingField";
 import Heading from "../ui/Heading";
 import Notice from "../ui/Notice";
+import { usePage } from "../ui/ScrollingPage";
 import RemovableItem from "./RemovableItem";
+
+const FIELD_ABOVE = 96;
+
+/** A ref for the list's frame. When a note with text joins it, the page shows where that went. */
+const useRevealOnArrival = (notes) => {
+    const page = usePage();
+    const frame = useRef(null);
+    const known = useRef(notes);
+    useEffect(() => {
+        const isNew = ({ id, text }) => text && !known.current.some((note) => note.id === id);
+        if (notes.some(isNew)) page.jumpTo(frame.current, FIELD_ABOVE);
+        known.current = notes;
+    }, [notes, page]);
+    return frame;
+};
 
 /** Long pasted texts, each folded to a few lines. They share one limit. */
 const NoteList = ({ form }) => {
     const text = useStrings().background.notes;
     const notes = useWatched(() => form.read().notes);
     const [hasAdded, setHasAdded] = useState(false);
+    const frame = useRevealOnArrival(notes);
     const count = countNotes(notes);
     const max = formatCount(LIMITS.notes);
     const isFull = notes.length >= LIMITS.noteItems;
@@ -29,7 +46,7 @@ const NoteList = ({ form }) => {
     };
 
     return (
-        <View className="gap-2">
+        <View ref={frame} collapsable={false} className="gap-2">
             <Heading title={text.label} hint={text.hint(max)} />
             {notes.map(({ id }, index) => (
                 <RemovableItem

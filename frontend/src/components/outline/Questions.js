@@ -9,12 +9,12 @@ import { findSection } from "../../rules/script";
 import AnswerField from "../AnswerField";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
+import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Heading from "../ui/Heading";
-import Notice from "../ui/Notice";
 import { usePage } from "../ui/ScrollingPage";
 
-/** What only the host can answer, after the shortfall if there is one. `isSought` scrolls to it. */
+/** What only the host can answer, with the shortfall if there is one. `isSought` scrolls to it. */
 const Questions = ({ episodeId, isSought }) => {
     const text = useStrings().outline.questions;
     const { questions, answered, shortfall } = useQuestions(episodeId);
@@ -22,7 +22,7 @@ const Questions = ({ episodeId, isSought }) => {
     const page = usePage();
     const frame = useRef(null);
     useEffect(() => {
-        if (isSought) page.reveal(frame.current);
+        if (isSought) page.jumpTo(frame.current);
     }, [isSought, page]);
     if (!questions.length && !shortfall) return null;
 
@@ -38,36 +38,38 @@ const Questions = ({ episodeId, isSought }) => {
     );
 
     return (
-        <View ref={frame} collapsable={false} className="mt-2 gap-4">
+        <Card ref={frame} collapsable={false} className="mt-2 gap-5 border border-generation">
+            <View className="gap-2">
+                <View className="flex-row items-center gap-2">
+                    <Heading title={questions.length ? text.title : text.thin} className="flex-1" />
+                    {questions.length > 0 && (
+                        <Badge
+                            label={text.answered(answered, questions.length)}
+                            tone={answered === questions.length ? "success" : "generation"}
+                        />
+                    )}
+                </View>
+                {shortfall ? (
+                    <AppText variant="caption" tone="warning">
+                        {text.shortfall(shortfall)}
+                    </AppText>
+                ) : null}
+                {questions.length > 0 && (
+                    <AppText variant="caption" tone="muted">
+                        {hasScript ? text.hintAfterScript : text.hint}
+                    </AppText>
+                )}
+            </View>
+            {questions.map(renderQuestion)}
             {shortfall ? (
-                <Notice
-                    tone="warning"
-                    icon="hourglass-outline"
-                    message={text.shortfall(shortfall)}
-                    action={{
-                        label: text.addMaterial,
-                        onPress: () => openEpisodeScreen("background", episodeId),
-                    }}
+                <Button
+                    variant="compact"
+                    label={text.addMaterial}
+                    onPress={() => openEpisodeScreen("background", episodeId)}
+                    className="self-start"
                 />
             ) : null}
-            {questions.length > 0 && (
-                <Card className="gap-5 border border-generation">
-                    <View className="gap-1">
-                        <View className="flex-row items-center gap-2">
-                            <Heading title={text.title} className="flex-1" />
-                            <Badge
-                                label={text.answered(answered, questions.length)}
-                                tone={answered === questions.length ? "success" : "generation"}
-                            />
-                        </View>
-                        <AppText variant="caption" tone="muted">
-                            {hasScript ? text.hintAfterScript : text.hint}
-                        </AppText>
-                    </View>
-                    {questions.map(renderQuestion)}
-                </Card>
-            )}
-        </View>
+        </Card>
     );
 };
 

@@ -24,14 +24,20 @@ const LOOKS = {
     heading: "min-h-11 border-b px-0 py-2 font-strong",
 };
 
-/** A ref for a field's frame. When generating is refused, the page scrolls to its problem. */
-const useRevealOnRefusal = (problem) => {
+/**
+ * A ref for a field's frame. The page scrolls to its problem when generating is refused, and when a
+ * paste has pushed the message out of sight.
+ */
+const useRevealedProblem = (problem, isPastedOver) => {
     const page = usePage();
     const frame = useRef(null);
     const refusal = useDialogStore(({ dialog }) => (problem && dialog?.isRefusal ? dialog : null));
     useEffect(() => {
         if (refusal) page?.revealFirst(refusal, frame.current, 1);
     }, [refusal, page]);
+    useEffect(() => {
+        if (isPastedOver) page?.reveal(frame.current, 1);
+    }, [isPastedOver, page]);
     return frame;
 };
 
@@ -56,8 +62,8 @@ const TextField = ({
     const count = max ? countTyped(value) : 0;
     const problem = count > max ? strings.common.overLimit(formatCount(count - max)) : error;
     const restingBorder = isFocused ? "border-ink" : "border-edge";
-    const frame = useRevealOnRefusal(problem);
     const pasted = usePastedOver(value, max);
+    const frame = useRevealedProblem(problem, count > max && pasted.isIn(value));
     // The excess changes with every key, and would be read out each time.
     useAnnouncement(isFocused && count > max ? strings.field.tooLong : error);
 

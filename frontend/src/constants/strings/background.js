@@ -9,7 +9,7 @@ export const zhHant = {
         stance: { label: "你的立場或主張", example: "例：抱不住是因為沒留生活費" },
         experience: {
             label: "親身經驗與素材",
-            hint: "這一欄最重要。發生了什麼、誰說了什麼，隨手記就好。",
+            hint: "這欄最重要：場景、數字、誰說了什麼。",
             example: "例：大跌那週帳面賠了八萬七，我躲在公司廁所按下全部賣出。",
         },
         notes: {
