@@ -66,10 +66,11 @@ test("a refusal scrolls to the first field that is over its limit", async ({ pag
 });
 
 test("a new outline, and a restored one, are shown from their top", async ({ page, relay }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
     const release = relay.hold("outline");
     await openWith(page, "/outline?id=e1", episodeOf({ outline: OUTLINE }));
     await button(page, "重新產生大綱").click();
-    await shown(page, "我現在的做法").scrollIntoViewIfNeeded();
+    await shown(page, "真正的原因").evaluate((heading) => heading.scrollIntoView());
     await expect(shown(page, "這一集走深度")).not.toBeInViewport();
     release();
     await expect(field(page, "這一集的主張")).toHaveValue(/示範/);

@@ -95,7 +95,7 @@ const WALKS = {
         await open("outline", { background: { ...BACKGROUND, experience: "" } });
         const release = relay.hold("outline");
         await button(page, t.outline.generate).click();
-        await see("arriving", shown(page, t.outline.section(3)));
+        await see("arriving", shown(page, t.outline.section(2)));
         release();
         await see("asking", button(page, t.outline.questions.inviteWhenShort(2)));
     },
