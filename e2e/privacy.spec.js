@@ -1,6 +1,13 @@
 import { expect, test } from "./support/fixtures.js";
 import { SAMPLE, storedRecords } from "./support/records.js";
-import { button, field, fillNewEpisode, recordTake, shown } from "./support/steps.js";
+import {
+    answerDialog,
+    button,
+    field,
+    fillNewEpisode,
+    shown,
+    untilSecond,
+} from "./support/steps.js";
 
 const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/gi;
 const BROWSERS_OWN_HEADER =
@@ -31,14 +38,17 @@ const makeWholeEpisode = async (page) => {
     await button(page, "產生講稿").click();
     await expect(shown(page, "已改寫一次")).toBeVisible();
     await button(page, "重寫這一段").last().click();
-    await button(page, "更口語").click();
+    await page.getByRole("checkbox", { name: "更口語" }).click();
     await button(page, "開始重寫").click();
     await expect(shown(page, "檢查過了")).toBeVisible();
     await button(page, "用新的").click();
     await button(page, "進錄音室").click();
-    await recordTake(page, 2);
+    await button(page, "錄音").click();
+    await answerDialog(page, "照樣開錄");
+    await untilSecond(page, 2);
+    await button(page, "停止").click();
     await button(page, "播放「錄音 1」").click();
-    await expect(button(page, "停止播放「錄音 1」")).toBeVisible();
+    await expect(button(page, "暫停播放「錄音 1」")).toBeVisible();
     await button(page, "返回").click();
     await button(page, "產生節目筆記").click();
     await expect(field(page, "節目筆記")).toHaveValue(/示範節目筆記/);
