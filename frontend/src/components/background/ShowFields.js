@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useStrings } from "../../hooks/useStrings";
 import { useWatched } from "../../hooks/useWatched";
 import { filledFields } from "../../rules/background";
+import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import BackgroundField from "./BackgroundField";
 import FormPart from "./FormPart";
@@ -25,7 +26,10 @@ export const FixedLineFields = ({ form, folds }) => {
     if (hasLines && !isOpen) setIsOpen(true);
 
     return (
-        <FormPart title={title} hint={hint}>
+        <FormPart title={title}>
+            <AppText variant="caption" tone="muted" className="-mb-2 -mt-4">
+                {hint}
+            </AppText>
             {isOpen ? (
                 fieldsOf(form, VERBATIM)
             ) : (
