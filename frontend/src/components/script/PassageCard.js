@@ -1,12 +1,13 @@
-import { isApplicable, isFilled, LIMITS } from "@youliao/contract";
+import { isApplicable, isFilled } from "@youliao/contract";
 import { View } from "react-native";
 import { applyEdit, dismissPassage } from "../../actions/lineEdits";
-import { useAnswer } from "../../hooks/useAnswer";
+import { useRecord } from "../../hooks/useEpisode";
 import { useStrings } from "../../hooks/useStrings";
+import { answerTo } from "../../rules/answers";
+import AnswerField from "../AnswerField";
 import GenerateButton from "../generation/GenerateButton";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
-import TextField from "../ui/TextField";
 import Finding from "./Finding";
 import { Change } from "./MarkedText";
 import { useShowPassages } from "./useShowPassages";
@@ -14,19 +15,16 @@ import { useShowPassages } from "./useShowPassages";
 /** The answer is saved as it is typed, in a record of its own that outlives the passage. */
 const Question = ({ episodeId, section, question }) => {
     const { review } = useStrings();
-    const answer = useAnswer(episodeId, question, section.heading || undefined);
+    const isAnswered = useRecord(episodeId, "answers", (all) => isFilled(answerTo(all, question)));
     return (
         <>
             <AppText variant="strong">{question}</AppText>
-            <TextField
-                label={review.answerTo(question)}
-                isLabelHidden
-                multiline
-                placeholder={review.answerExample}
-                max={LIMITS.answer}
-                {...answer}
+            <AnswerField
+                episodeId={episodeId}
+                question={question}
+                about={section.heading || undefined}
             />
-            {isFilled(answer.value) && (
+            {isAnswered && (
                 <>
                     <AppText variant="caption" tone="muted">
                         {review.answered}
