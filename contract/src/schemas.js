@@ -9,17 +9,20 @@ const tooLong = (max) => ({
     params: { rule: "tooLong", max },
 });
 
+/** A character is two code units at most, so text far over its limit need not be counted. */
+const fits = (value, max) => value.length <= 2 * max && countTyped(value) <= max;
+
 const text = (max) =>
     z
         .string()
-        .refine((value) => countTyped(value) <= max, tooLong(max))
+        .refine((value) => fits(value, max), tooLong(max))
         .meta({ maxLength: max });
 const filledText = (max) =>
     text(max).refine(isFilled, BLANK).meta({ minLength: 1, maxLength: max });
 
 /** A list whose texts share one limit. */
 const sharing = (max, list, textOf) =>
-    list.refine((items) => countTyped(items.map(textOf).join("")) <= max, tooLong(max));
+    list.refine((items) => fits(items.map(textOf).join(""), max), tooLong(max));
 
 const mode = z.enum(MODES);
 const sectionIndex = z

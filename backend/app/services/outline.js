@@ -56,15 +56,23 @@ const replyShape = z.object({
 /** Weak models copy the "…" of the prompt's sample, which is no line at all. */
 const clean = (text, brief) => (countSpoken(text) > 0 ? tidy(text, brief.toTraditional) : "");
 
-const tidied = (reply, brief) => ({
-    mode: reply.mode,
-    ...eachLine((name) => clean(reply[name], brief) || undefined),
-    sections: reply.sections.map(({ heading, minutes, points }) => ({
-        heading: clean(heading, brief) || brief.toTraditional(heading),
-        minutes,
-        points: points.map((point) => clean(point, brief)).filter(Boolean),
-    })),
-});
+/** Makes a function from a reply to its outline. Each line is tidied once, however often it recurs. */
+const createTidying = (brief) => {
+    const known = new Map();
+    const once = (text) => {
+        if (!known.has(text)) known.set(text, clean(text, brief));
+        return known.get(text);
+    };
+    return (reply) => ({
+        mode: reply.mode,
+        ...eachLine((name) => once(reply[name]) || undefined),
+        sections: reply.sections.map(({ heading, minutes, points }) => ({
+            heading: once(heading) || brief.toTraditional(heading),
+            minutes,
+            points: points.map(once).filter(Boolean),
+        })),
+    });
+};
 
 const sectionText = ({ heading, points }) => [heading, ...points].join("\n");
 
@@ -102,6 +110,7 @@ const sponsorPlaces = ([fewest, most]) =>
 export const writeOutline = async ({ mode }, { ask, brief, signal, emit }) => {
     const range = SECTION_RANGE[brief.minutes];
     const accepted = mode ? replyShape.extend({ mode: z.literal(mode) }) : replyShape;
+    const tidied = createTidying(brief);
     const reply = await ask.json({
         name: "outline",
         messages: renderPrompt("outline", {
@@ -119,11 +128,11 @@ export const writeOutline = async ({ mode }, { ask, brief, signal, emit }) => {
         signal,
         ...followJson("sections", (fields) => {
             const soFar = accepted.safeParse(fields).data;
-            if (soFar?.modeReason) emit({ type: "outline", outline: tidied(soFar, brief) });
+            if (soFar?.modeReason) emit({ type: "outline", outline: tidied(soFar) });
         }),
     });
 
-    const outline = tidied(reply, brief);
+    const outline = tidied(reply);
     if (!outlineSchema.safeParse(outline).success) throw new RelayError("model_wrong_shape");
     const { claim, takeaway, sections } = outline;
     requireChinese([claim, takeaway, ...sections.map(sectionText)].join("\n"));

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { countSpoken, LIMITS } from "@youliao/contract";
 import { RelayError } from "../../errors.js";
 import { renderPrompt } from "../../prompts/index.js";
@@ -68,11 +69,13 @@ const createReview = (sections, numbers, brief) => {
 /** The editor's one call: a checklist that code turns into the score, then line edits. */
 export const checkScript = async ({ script }, { ask, brief, signal, emit }) => {
     const sections = readSections(script);
+    await letOthersRun();
     const numbers = findStrayNumbers(sections, brief).map((stray, at) => ({
         ...stray,
         id: at + 1,
         number: stray.sectionIndex + 1,
     }));
+    await letOthersRun();
     const asked = numbers.slice(0, MOST_NUMBERS_ASKED);
     const shape = checklistShape(sections.length, asked.length, brief);
 
