@@ -49,7 +49,7 @@ test("the host's text cannot leave its fence", async (t) => {
 });
 
 test("a missing variable is an error, not a blank", () => {
-    const view = { brief: readBrief(brief), count: 1, hints: [], numbers: [] };
+    const view = { brief: readBrief(brief), count: 1, mostEdits: 1, hints: [], numbers: [] };
     assert.equal(renderPrompt("check", view).length, 2);
     assert.throws(() => renderPrompt("check", { ...view, count: undefined }), /no count/);
     assert.throws(() => renderPrompt("check", { ...view, hints: [{ number: 1 }] }), /no what/);

@@ -29,7 +29,7 @@ const askedShape = (mode, [fewest, most], { mustCover }) =>
         mode: z.enum(mode ? [mode] : MODES),
         ...eachLine(() => z.string()),
         sections: z
-            .array(section.extend({ points: section.shape.points.min(1).max(6) }))
+            .array(section.extend({ points: section.shape.points.min(1).max(8) }))
             .min(fewest)
             .max(most),
         ...(mustCover.length > 0 && { mustCover: z.array(placement).length(mustCover.length) }),
@@ -107,6 +107,9 @@ const sponsorPlaces = ([fewest, most]) =>
         .map((count) => `共 ${count} 段就在第 ${usualSponsorPlace(count)} 段之後`)
         .join("，");
 
+const countMaterial = ({ experience, notes, answers }) =>
+    countSpoken([experience, ...notes, ...answers.map(({ answer }) => answer)].join("\n"));
+
 export const writeOutline = async ({ mode }, { ask, brief, signal, emit }) => {
     const range = SECTION_RANGE[brief.minutes];
     const accepted = mode ? replyShape.extend({ mode: z.literal(mode) }) : replyShape;
@@ -118,13 +121,14 @@ export const writeOutline = async ({ mode }, { ask, brief, signal, emit }) => {
             fewest: range[0],
             most: range[1],
             minutes: Math.round(minutesToRead(brief.charsToWrite) * 2) / 2,
+            materialChars: countMaterial(brief),
             mustGoDeep: mode === "depth",
             mustGoBroad: mode === "breadth",
             sponsorPlaces: brief.sponsor && sponsorPlaces(range),
         }),
         asked: askedShape(mode, range, brief),
         accepted,
-        maxTokens: 4000,
+        maxTokens: 6000,
         signal,
         ...followJson("sections", (fields) => {
             const soFar = accepted.safeParse(fields).data;

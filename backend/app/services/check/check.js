@@ -95,11 +95,12 @@ export const checkScript = async ({ script }, { ask, brief, signal, emit }) => {
                 brief,
                 script,
                 count: sections.length,
+                mostEdits: MOST_EDITS,
                 hints: findHints(sections),
                 numbers: asked,
             }),
             ...shape,
-            maxTokens: 5000 + 100 * sections.length,
+            maxTokens: 7000 + 100 * sections.length,
             signal,
             onChunk: follower.onChunk,
             onRestart() {

@@ -4,7 +4,7 @@ import { flawsFor } from "./flaws.js";
 // The editor's reply. Quotes come before judgments, so that the model finds its evidence first, and
 // all that the score needs comes before the line edits, so that the verdict does not wait for them.
 
-export const MOST_EDITS = 10;
+export const MOST_EDITS = 16;
 const MOST_FAULTS = 8;
 
 const CREDITS = ["scene", "number", "method"];

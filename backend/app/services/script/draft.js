@@ -6,11 +6,14 @@ import { writeSections } from "./sections.js";
 const WITH_PUNCTUATION = 1.2;
 const CHARS_A_SENTENCE = 12;
 
-/** A model falls a quarter short of a rough length, so it gets one in the units that it counts. */
+/** A model falls a quarter short of a rough length, and pads when it is held to all of it. */
+const HELD_TO = 0.93;
+
+/** The least that a section should have, in the units that a model counts. */
 const asModelsCount = ({ number, chars }) => ({
     number,
-    typed: Math.round(chars * WITH_PUNCTUATION),
-    sentences: Math.round(chars / CHARS_A_SENTENCE),
+    typed: Math.round(chars * HELD_TO * WITH_PUNCTUATION),
+    sentences: Math.round((chars * HELD_TO) / CHARS_A_SENTENCE),
 });
 
 /** Writes the outline's sections that come after those already `written`. */
@@ -41,7 +44,7 @@ export const draftScript = async ({ outline, written = [] }, job) => {
             to,
             count,
             chars: asked.reduce((total, { chars }) => total + chars, 0),
-            isThin: Boolean(outline.shortfall) && brief.answers.length === 0,
+            isThin: Boolean(outline.shortfall),
             opens: from === 1,
             closes: to === count,
             sponsorAfter: meetsSponsor ? sponsorAfter : null,
