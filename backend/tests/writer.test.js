@@ -37,7 +37,7 @@ describe("one writer", () => {
         const background = { targetMinutes: 20, sponsor: "廣".repeat(300), opening: "嗨 😀" };
         const [{ prompt }] = (await write(t, [], { request: { outline, background } })).calls;
         assert.match(prompt, /大約 4500 個字/);
-        assert.match(prompt, /第 1 段 670 字（約 47 句）。第 2 段 2678 字.*第 3 段 1674 字/);
+        assert.match(prompt, /第 1 段 684 字（約 48 句）。第 2 段 2736 字.*第 3 段 1710 字/);
         assert.match(prompt, /不要再打招呼[^]*第 1 段之後會接贊助/);
     });
 

@@ -7,7 +7,7 @@ const WITH_PUNCTUATION = 1.2;
 const CHARS_A_SENTENCE = 12;
 
 /** A model falls a quarter short of a rough length, and pads when it is held to all of it. */
-const HELD_TO = 0.93;
+const HELD_TO = 0.95;
 
 /** The least that a section should have, in the units that a model counts. */
 const asModelsCount = ({ number, chars }) => ({
