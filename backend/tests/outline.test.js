@@ -55,7 +55,8 @@ test("a forced mode is asked for, and the other one is never relabelled", async 
     assert.equal((await outlineFor(t, {}, request)).error.code, "model_wrong_shape");
 });
 
-test("an empty reason is a malformed reply", async (t) => {
+test("an empty reason is ruled out by the schema, and is a malformed reply", async (t) => {
+    assert.ok((await outlineFor(t, {})).calls[0].schema.properties.modeReason.minLength > 1);
     for (const modeReason of ["", " ", "…"]) {
         assert.equal((await outlineFor(t, { modeReason })).error.code, "model_wrong_shape");
     }

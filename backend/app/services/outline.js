@@ -20,6 +20,9 @@ const SECTION_RANGE = { 5: [3, 5], 10: [4, 7], 15: [5, 7], 20: [6, 8], 30: [7, 8
 const LINES = ["modeReason", "forWhom", "takeaway", "claim", "thread"];
 const eachLine = (valueOf) => Object.fromEntries(LINES.map((name) => [name, valueOf(name)]));
 
+/** A model that is held to this cannot copy the "…" of the prompt's sample as a line. */
+const SHORTEST_LINE = 6;
+
 const placement = z.object({ section: z.int(), quote: z.string() });
 const question = z.object({ section: z.int(), question: z.string() });
 const section = z.object({ heading: z.string(), minutes: z.number(), points: z.array(z.string()) });
@@ -27,7 +30,7 @@ const section = z.object({ heading: z.string(), minutes: z.number(), points: z.a
 const askedShape = (mode, [fewest, most], { mustCover }) =>
     z.object({
         mode: z.enum(mode ? [mode] : MODES),
-        ...eachLine(() => z.string()),
+        ...eachLine(() => z.string().min(SHORTEST_LINE)),
         sections: z
             .array(section.extend({ points: section.shape.points.min(1).max(8) }))
             .min(fewest)
