@@ -5,6 +5,9 @@ import pLimit from "p-limit";
 /** Qwen3's recommended settings for replies without thinking. */
 const SAMPLING = { temperature: 0.7, topP: 0.8, topK: 20 };
 
+/** Small models fall into loops. Only recent text is guarded, so the material can still be quoted. */
+const AGAINST_LOOPS = { strength: 0.8, allowedLength: 4, lastTokens: 512 };
+
 /** Tokens left unused, because at a full context the library drops the start of the prompt. */
 const CONTEXT_MARGIN = 16;
 
@@ -41,6 +44,7 @@ const generate = async ({ chat, grammarFor }, { messages, schema, maxTokens, sig
     await readPrompt(chat.sequence, prompt.slice(0, -1), signal, () => onText(""));
     const { metadata } = await chat.generateResponse(history, {
         ...SAMPLING,
+        dryRepeatPenalty: AGAINST_LOOPS,
         grammar: schema && (await grammarFor(schema.schema)),
         maxTokens: Math.min(maxTokens, room),
         onTextChunk: onText,
