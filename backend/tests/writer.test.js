@@ -148,6 +148,11 @@ describe("hollow replies", () => {
         await calls[0].closed;
     });
 
+    test("a short section of several beats is not hollow", async (t) => {
+        const body = "是後來，我媽才跟我說。\n\n阿嬤在學校被掛過牌子。\n\n我難過超久。";
+        assert.deepEqual((await write(t, [each(body)], { request })).bodies, Array(3).fill(body));
+    });
+
     test("a refrain is not a loop", async (t) => {
         const refrain = ["考官", "教練", "阿嬤", "我爸", "神明"].map(
             (who) => `${who}也搖頭。我又沒過，下次再來。`,

@@ -1,13 +1,14 @@
 import { countSpoken } from "@youliao/contract";
 import { RelayError } from "../../errors.js";
+import { splitSentences } from "../text/sentences.js";
 
 // A hollow reply is found by counting alone: a refusal is short, and a loop repeats itself.
 
 /** A refrain is shorter than `tail`, or comes back fewer `times` within the `window`. */
 const LOOP = { tail: 30, times: 4, window: 2000 };
 
-/** A section may be far shorter than planned, since it is never padded, but not a mere sentence. */
-const FLOOR = { share: 1 / 5, least: 20, most: 60 };
+/** A section is never padded, so it may be far shorter than planned: but not a sentence or two. */
+const FLOOR = { share: 1 / 5, least: 20, most: 60, sentences: 3 };
 
 /** A reply that ignored the section marks may be an apology, so more is asked of it. */
 const UNMARKED_SHARE = 1 / 3;
@@ -27,9 +28,10 @@ export const createLoopGuard = () => {
 };
 
 export const requireSubstance = (body, { chars, isMarked }) => {
+    const isSeveralBeats = splitSentences(body).filter(countSpoken).length >= FLOOR.sentences;
     const floor = Math.max(
         FLOOR.least,
-        Math.min(FLOOR.most, chars * FLOOR.share),
+        isSeveralBeats ? 0 : Math.min(FLOOR.most, chars * FLOOR.share),
         isMarked ? 0 : chars * UNMARKED_SHARE,
     );
     if (countSpoken(body) < floor) throw new RelayError("model_hollow");
