@@ -133,6 +133,11 @@ describe("numbers to confirm", () => {
         assert.deepEqual(listed, ["十二年", "十年"]);
     });
 
+    test("a cleared idiom stays cleared inside an invention", async (t) => {
+        const said = { faults: [fault(1, "invented", "他八成是忘了")], cleared: { idiom: [1] } };
+        assert.deepEqual((await check(t, ["他八成是忘了。"], said)).listed, []);
+    });
+
     test("the host's number is listed where the model finds it misused", async (t) => {
         const request = { background: { experience: "賺了5萬" } };
         const faults = [fault(1, "invented", "賠了五萬")];

@@ -34,6 +34,11 @@ test("an edit has the script's own words, and takes the place of its fault", asy
     assert.equal(applyLineEdit(BODY, passages[0]), `${SCENES[0]}好。好。`);
 });
 
+test("words that are both invented and to be avoided are shown as a breach", async (t) => {
+    const faults = ["invented", "avoid"].map((kind) => ({ section: 1, kind, quote: "這就是父愛" }));
+    assert.deepEqual((await check(t, [BODY], { faults, edits: [CUT] })).found, ["avoid 0"]);
+});
+
 test("a fault that an edit leaves standing stays listed", async (t) => {
     const faults = [{ section: 1, kind: "invented", quote: "踢踢輪胎" }];
     const edits = [edit("繞著車子走，踢踢輪胎", "踢踢輪胎")];

@@ -46,7 +46,9 @@ const createReview = (sections, numbers, brief) => {
         return {
             score: scoreScript(verified, length),
             findings: verified.findings,
-            misused: findStrayNumbers(inventions, { ...brief, hostText: "" }),
+            misused: findStrayNumbers(inventions, { ...brief, hostText: "" }).filter(
+                ({ quote }) => !numbers.some((stray) => stray.quote === quote),
+            ),
         };
     };
 

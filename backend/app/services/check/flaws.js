@@ -5,8 +5,8 @@ const flaw = (kind, cost, reason, question = "") => ({ kind, cost, reason, quest
  * that one costs a ten-minute script. The words stand until the model's line edit brings its own.
  */
 export const FLAWS = {
-    invented: flaw("invented", 0, "這件事不在你給的背景裡。", "實際上發生了什麼事？"),
     avoid: flaw("avoid", 0, "這是你說過要避開的內容。", "不提這個的話，你想怎麼帶過？"),
+    invented: flaw("invented", 0, "這件事不在你給的背景裡。", "實際上發生了什麼事？"),
     feeling: flaw("invented", 0.4, "你沒說過當時是這樣。", "你那時候實際上在想什麼？"),
     generic: flaw(
         "generic",
