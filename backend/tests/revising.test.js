@@ -55,6 +55,15 @@ test("an instruction reaches the writer, and its facts are the host's", async (t
     assert.ok(relay.calls[0].prompt.includes(script.sections[1].body));
 });
 
+test("an instruction may cut a long section to one sentence", async (t) => {
+    const short = "那天我躲在公司的廁所裡，按下了全部賣出，然後走回座位。";
+    const relay = await startRelay(t, { reply: () => `--- 1\n${short}` });
+    const request = { ...brief, script: scriptOf(sampleBody(1).repeat(8)), index: 0 };
+    const cut = await relay.post("/script/section", { ...request, instruction: "縮成一句話" });
+    assert.equal(cut.body.body, short);
+    assert.equal((await relay.post("/script/section", request)).body.error.code, "model_hollow");
+});
+
 test("a refusal in place of one section is an error", async (t) => {
     const relay = await startRelay(t, { reply: () => "很抱歉，我無法協助撰寫這段內容。" });
     const { body } = await relay.post("/script/section", { ...brief, script, index: 0 });

@@ -62,6 +62,11 @@ test("Markdown, chatter, Simplified and chapter marks are tidied", async (t) => 
     assert.equal(result.body, notesOf("\n這一集聊到\n・躲在廁所\n・文章 https://example.com/a"));
 });
 
+test("a refusal or a loop is an error, not notes", async (t) => {
+    for (const reply of ["很抱歉，我沒辦法寫這一段內容。", marked("這集聊賣股票。".repeat(33))])
+        assert.equal((await run(t, [reply])).error.code, "model_hollow", reply);
+});
+
 describe("a line that must not be published", () => {
     test("is written again, and the host sees no trace of it", async (t) => {
         const drafts = [marked("・影片在youtu.be/abc"), marked("・那支影片")];
@@ -100,7 +105,7 @@ describe("a line that must not be published", () => {
     });
 
     test("is an error when it is all there is", async (t) => {
-        const { error } = await run(t, ["--- 1\n全部的內容都放在這裡 pse.is/a"]);
+        const { error } = await run(t, [`--- 1\n${INTRO}都放在 pse.is/a`]);
         assert.equal(error.code, "model_wrong_shape");
     });
 });
@@ -138,15 +143,17 @@ describe("the stream", () => {
     });
 
     test("never shows reasoning that has only a closing tag", async (t) => {
-        for (const answer of [marked(), INTRO]) {
+        const point = "・同事賠得比我多，卻問我要不要加滷蛋";
+        for (const answer of [marked(point), notesOf(point)]) {
             const { result, events } = await run(t, [`先想一想。要怎麼寫。\n</think>\n${answer}`]);
-            assert.equal(result.body, INTRO);
+            assert.equal(result.body, notesOf(point));
             assert.doesNotMatch(JSON.stringify(events), /想一想|think/);
         }
     });
 
     test("stops at 4,000 characters with an error, and cuts nothing", async (t) => {
-        const { error } = await run(t, [marked("很長的筆記。".repeat(700))]);
+        const lines = Array.from({ length: 400 }, (_, at) => `・第${at}個很長的重點`);
+        const { error } = await run(t, [marked(...lines)]);
         assert.equal(error.code, "model_wrong_shape");
     });
 });

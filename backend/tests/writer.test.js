@@ -66,6 +66,18 @@ describe("one writer", () => {
         assert.deepEqual((await write(t, [reply], { pace })).bodies, WHOLE);
     });
 
+    test("a plan with marks inside unopened reasoning is no hollow reply", async (t) => {
+        const plan = "先排一下：\n--- 1\n開場。\n--- 3\n收尾。\n";
+        const { bodies, asked } = await write(t, [`${plan}</think>\n${marked(1, 2, 3)}`]);
+        assert.deepEqual([bodies, asked.length], [WHOLE, 1]);
+        assert.equal((await write(t, [plan])).code, "model_hollow");
+    });
+
+    test("a mark that closes the reply is not speech", async (t) => {
+        for (const last of ["--- 完", "--- END ---"])
+            assert.deepEqual((await write(t, [marked(1, 2, 3) + last])).bodies, WHOLE);
+    });
+
     test("an honest section may open like a refusal", async (t) => {
         const openings = [
             "我不能幫你決定要不要離職。",
@@ -129,6 +141,12 @@ describe("hollow replies", () => {
             sampleScript(prompt, () => body);
     for (const [name, reply] of [
         ["one sentence a section", each("那天我躲在公司的廁所裡，按下了全部賣出，然後走回座位。")],
+        ["one long sentence a section", each(sampleBody(1).replaceAll("。", "，"))],
+        ["a brief loop", each("那天我真的很後悔。".repeat(8))],
+        [
+            "a wordy refusal under each mark",
+            each("很抱歉。這個主題涉及投資建議。請換一個題目再試試看。"),
+        ],
         ["a looped sentence", each("我真的不知道該怎麼辦才好。".repeat(33))],
         ["a loop with no punctuation", each("然後".repeat(400))],
         ["a refusal", "很抱歉，我沒辦法寫這一段內容。"],
@@ -148,9 +166,15 @@ describe("hollow replies", () => {
         await calls[0].closed;
     });
 
-    test("a short section of several beats is not hollow", async (t) => {
+    test("a writer that starts over and over is stopped, and its script stands", async (t) => {
+        const { bodies } = await write(t, [{ text: marked(1, 2, 3).repeat(5), hang: true }]);
+        assert.deepEqual(bodies, WHOLE);
+    });
+
+    test("beside fuller ones, a short section of several beats is not hollow", async (t) => {
         const body = "是後來，我媽才跟我說。\n\n阿嬤在學校被掛過牌子。\n\n我難過超久。";
-        assert.deepEqual((await write(t, [each(body)], { request })).bodies, Array(3).fill(body));
+        const { bodies } = await write(t, [`--- 1\n${body}\n${marked(2, 3)}`], { request });
+        assert.deepEqual(bodies, WHOLE.with(0, body));
     });
 
     test("a refrain is not a loop", async (t) => {
@@ -176,6 +200,10 @@ describe("section marks", () => {
     test("they are read as models dress them, and speech is not one", () => {
         const reply = "**--- 第 1 段 ---**\r\n甲\n---１２：標題\n-5 度\n——3 個月後\n---\n## --- 3";
         assert.equal(read([reply]), "<0>甲\n<11>標題\n-5 度\n——3 個月後\n---\n<2>");
+    });
+
+    test("a year after a rule is not one", () => {
+        assert.equal(read(["--- 2020 年"]), "--- 2020 年");
     });
 
     test("they are read the same however the stream is cut", () => {

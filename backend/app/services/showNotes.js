@@ -3,7 +3,7 @@ import { countTyped, LIMITS } from "@youliao/contract";
 import { z } from "zod";
 import { RelayError } from "../errors.js";
 import { renderPrompt } from "../prompts/index.js";
-import { parseObject, requireChinese } from "./model/ask.js";
+import { createLoopGuard, requireSubstance } from "./script/hollow.js";
 import { createMarkReader } from "./script/marks.js";
 import { createQuoteFinder } from "./text/matching.js";
 import { createNotesCleaner } from "./text/notesMarkup.js";
@@ -12,12 +12,16 @@ import { createPublishCheck } from "./text/unpublishable.js";
 
 const BREACHES = z.object({ breaches: z.array(z.string()) });
 
+/** The length of the briefest notes, against which a reply is found hollow. */
+const BRIEFEST = 120;
+
 /** Passes the notes on in tidied sentences, from the first mark: what precedes it is not notes. */
 const streamNotes = async (messages, clean, { ask, brief, signal, emit }) => {
-    let body, length, tidier, marks;
+    let body, length, tidier, marks, guard;
 
     const say = (text) => {
         if (!text) return;
+        guard(text);
         length += countTyped(text);
         if (length >= LIMITS.showNotes) throw new RelayError("model_wrong_shape");
         body += text;
@@ -26,7 +30,7 @@ const streamNotes = async (messages, clean, { ask, brief, signal, emit }) => {
     const open = () => (tidier ??= createTidier(brief.toTraditional, "", clean));
     const start = () => {
         if (body) emit({ type: "restart", index: 0 });
-        [body, length, tidier] = ["", 0, undefined];
+        [body, length, tidier, guard] = ["", 0, undefined, createLoopGuard()];
         marks = createMarkReader({ onMark: open, onText: (text) => say(tidier?.push(text)) });
     };
 
@@ -34,10 +38,10 @@ const streamNotes = async (messages, clean, { ask, brief, signal, emit }) => {
     const onChunk = (chunk) => marks.push(chunk);
     const reply = await ask.text({ messages, maxTokens: 1500, signal, onChunk, onRestart: start });
     marks.end();
-    if (!tidier) say(open().push(reply));
+    const isMarked = Boolean(tidier);
+    if (!isMarked) say(open().push(reply));
     say(tidier.end());
-    if (body.startsWith("{") && parseObject(body)) throw new RelayError("model_wrong_shape");
-    requireChinese(body);
+    requireSubstance(body, BRIEFEST, isMarked);
     return body;
 };
 

@@ -1,11 +1,16 @@
 import { countSpoken } from "@youliao/contract";
 import { RelayError } from "../../errors.js";
+import { parseObject, requireChinese } from "../model/ask.js";
+import { gramsOf } from "../text/matching.js";
 import { splitSentences } from "../text/sentences.js";
 
 // A hollow reply is found by counting alone: a refusal is short, and a loop repeats itself.
 
 /** A refrain is shorter than `tail`, or comes back fewer `times` within the `window`. */
 const LOOP = { tail: 30, times: 4, window: 2000 };
+
+/** A loop too brief for that shows at its end: under this `share` of its runs of `gram` differ. */
+const VARIETY = { gram: 4, share: 1 / 4 };
 
 /** A section is never padded, so it may be far shorter than planned: but not a sentence or two. */
 const FLOOR = { share: 1 / 5, least: 20, most: 60, sentences: 3 };
@@ -27,12 +32,21 @@ export const createLoopGuard = () => {
     };
 };
 
-export const requireSubstance = (body, { chars, isMarked }) => {
+/** Honest beside a fuller section. A reply that has nothing else is hollow. */
+export const isSlight = (body, chars) =>
+    countSpoken(body) < Math.min(FLOOR.most, chars * FLOOR.share);
+
+/** Throws unless a finished text, for which `chars` were planned, is Chinese prose of some length. */
+export const requireSubstance = (body, chars, isMarked) => {
+    if (body.startsWith("{") && parseObject(body)) throw new RelayError("model_wrong_shape");
+    requireChinese(body);
     const isSeveralBeats = splitSentences(body).filter(countSpoken).length >= FLOOR.sentences;
     const floor = Math.max(
         FLOOR.least,
-        isSeveralBeats ? 0 : Math.min(FLOOR.most, chars * FLOOR.share),
+        isSeveralBeats ? 0 : chars * FLOOR.share,
         isMarked ? 0 : chars * UNMARKED_SHARE,
     );
-    if (countSpoken(body) < floor) throw new RelayError("model_hollow");
+    const length = countSpoken(body);
+    if (length < floor || gramsOf(body, VARIETY.gram).size < length * VARIETY.share)
+        throw new RelayError("model_hollow");
 };

@@ -1,5 +1,5 @@
 /** `--- 3`, also as models dress it up: `**--- 第 3 段 ---**`. Text may follow on its line. */
-const MARK = /^[\s*#]*[-－]{3,}\s*(?:第\s*)?(\p{Nd}+)(?:\s*段)?[-－*：:.\s]*/u;
+const MARK = /^[\s*#]*[-－]{3,}\s*(?:第\s*)?(\p{Nd}{1,2})(?!\p{Nd})(?:\s*段)?[-－*：:.\s]*/u;
 const MAY_BECOME_MARK = /^[\s*#]*(?:[-－]{0,2}$|[-－]{3})/;
 const LONGEST_MARK_LINE = 120;
 

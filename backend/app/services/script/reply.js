@@ -1,20 +1,13 @@
 import { RelayError } from "../../errors.js";
-import { parseObject, requireChinese } from "../model/ask.js";
 import { createTidier, tidy } from "../text/tidy.js";
-import { createLoopGuard, requireSubstance } from "./hollow.js";
+import { createLoopGuard, isSlight, requireSubstance } from "./hollow.js";
 import { createMarkReader } from "./marks.js";
 
 /**
  * A section to write.
  *
- * @typedef {{index: number, heading: string, chars: number}} Place
+ * @typedef {{index: number, heading: string, chars: number, mayShrink?: boolean}} Place
  */
-
-const requireSection = (body, chars, isMarked) => {
-    if (body.startsWith("{") && parseObject(body)) throw new RelayError("model_wrong_shape");
-    requireChinese(body);
-    requireSubstance(body, { chars, isMarked });
-};
 
 /**
  * Reads one reply of the writer, and passes its sections on in tidied sentences. What comes before
@@ -24,9 +17,7 @@ const requireSection = (body, chars, isMarked) => {
  */
 export const createReplyReader = (places, { brief, emit }) => {
     const bodies = [];
-    let open;
-    let hasMarks = false;
-    let guard = createLoopGuard();
+    let open, hasMarks, hasPreface, fault, guard, marks;
 
     const say = (text) => {
         if (!text) return;
@@ -34,10 +25,13 @@ export const createReplyReader = (places, { brief, emit }) => {
         emit({ type: "text", index: open.index, text });
     };
 
+    /** The host's own instruction may ask for a single sentence. */
+    const expected = ({ chars, mayShrink }) => (mayShrink && hasMarks ? 0 : chars);
+
     const close = () => {
         if (!open) return;
         say(open.tidier.end());
-        requireSection(open.body, open.chars, hasMarks);
+        requireSubstance(open.body, expected(open), hasMarks);
         bodies.push(open.body);
         emit({ type: "whole", index: open.index });
         open = undefined;
@@ -45,26 +39,37 @@ export const createReplyReader = (places, { brief, emit }) => {
 
     const begin = (place) => {
         open = { ...place, body: "", tidier: createTidier(brief.toTraditional, place.heading) };
+        guard = createLoopGuard();
+    };
+
+    const turnTo = (index) => {
+        close();
+        const next = places[bodies.length];
+        if (index === next?.index) begin(next);
+        else if (places.slice(bodies.length).some((later) => later.index === index)) {
+            throw new RelayError("model_wrong_shape");
+        }
     };
 
     const listeners = {
         onMark(index) {
-            if (index === open?.index) return;
+            if (fault || index === open?.index) return;
             hasMarks = true;
-            close();
-            guard = createLoopGuard();
-            const next = places[bodies.length];
-            if (index === next?.index) begin(next);
-            else if (places.slice(bodies.length).some((later) => later.index === index)) {
-                throw new RelayError("model_wrong_shape");
+            try {
+                turnTo(index);
+            } catch (error) {
+                // After a preface this may be a plan inside reasoning, with the answer yet to come.
+                if (!hasPreface) throw error;
+                fault = error;
+                abandon();
             }
         },
         onText(text) {
             guard(text);
+            hasPreface ||= !hasMarks && text.trim() !== "";
             if (open) say(open.tidier.push(text));
         },
     };
-    let marks = createMarkReader(listeners);
 
     /** Takes back the section that was left unfinished. */
     const abandon = () => {
@@ -72,30 +77,38 @@ export const createReplyReader = (places, { brief, emit }) => {
         open = undefined;
     };
 
+    const restart = () => {
+        abandon();
+        bodies.splice(0).forEach((_, at) => emit({ type: "restart", index: places[at].index }));
+        [hasMarks, hasPreface, fault] = [false, false, undefined];
+        guard = createLoopGuard();
+        marks = createMarkReader(listeners);
+    };
+    restart();
+
     return {
         bodies,
         abandon,
+        restart,
         push: (chunk) => marks.push(chunk),
-
-        restart() {
-            abandon();
-            bodies.splice(0).forEach((_, at) => emit({ type: "restart", index: places[at].index }));
-            hasMarks = false;
-            marks = createMarkReader(listeners);
-        },
 
         /** A reply without marks is one section. For several, `bodies` stays empty. */
         end(reply) {
             marks.end();
+            if (fault) throw fault;
             if (!hasMarks && places.length === 1) {
                 begin(places[0]);
                 say(open.tidier.push(reply));
             } else if (!hasMarks) {
-                requireSection(tidy(reply, brief.toTraditional), places[0].chars, false);
+                requireSubstance(tidy(reply, brief.toTraditional), places[0].chars, false);
                 return;
             }
             close();
             if (bodies.length === 0) throw new RelayError("model_wrong_shape");
+            if (bodies.every((body, at) => isSlight(body, expected(places[at])))) {
+                restart();
+                throw new RelayError("model_hollow");
+            }
         },
     };
 };

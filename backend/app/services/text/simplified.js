@@ -37,8 +37,6 @@ export const markSimplified = (text) =>
         isSimplified,
     );
 
-export const countSimplified = (text) => markSimplified(text).filter(Boolean).length;
-
 /** Whether text is written in Simplified, rather than having a stray or borrowed character. */
 export const isMostlySimplified = (chars) =>
     chars.filter(isMainlandOnly).length > chars.filter((char) => simplify(char) !== char).length;
