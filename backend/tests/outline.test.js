@@ -86,3 +86,13 @@ test("a point that the model told in other words is not added again", async (t) 
     const { sections } = await outlineFor(t, { mustCover: [at(2, "那天發生的事")] }, request);
     assert.deepEqual(sections, sampleOutline().sections);
 });
+
+test("one line can't stand for two points, whichever of them it has", async (t) => {
+    for (const [has, lacks] of [FEES, FEES.toReversed()]) {
+        const line = `先講${has}有多貴`;
+        const sections = sampleOutline().sections.with(0, { heading: "費用", points: [line] });
+        const changes = { sections, mustCover: [at(1, line), at(1, line)] };
+        const outline = await outlineFor(t, changes, { ...brief, background: { mustCover: FEES } });
+        assert.deepEqual(outline.sections[0].points, [line, lacks]);
+    }
+});

@@ -82,18 +82,22 @@ const sectionText = ({ heading, points }) => [heading, ...points].join("\n");
 const indexOfSection = (number, sections) =>
     sections[number - 1] ? number - 1 : Math.floor(sections.length / 2);
 
-/** A point is placed when the model shows a real quote of its own for it. Others are added. */
+/**
+ * A point is placed when the outline has it word for word, or when the model shows a real quote
+ * that is no other point's. Others are added.
+ */
 const placeMustCover = (sections, placements, brief) => {
     const { findWhole } = createQuoteFinder(sections.map(sectionText).join("\n"));
-    const claimed = new Set();
-    brief.mustCover.forEach((point, index) => {
+    const shown = brief.mustCover.map((point, index) => {
         const { section: number, quote = "" } = placements[index] ?? {};
-        const found = findWhole(point) ?? findWhole(quote);
-        const { points } = sections[indexOfSection(number, sections)];
-        const isPlaced = found && ![...claimed].some((other) => other.includes(found));
-        if (isPlaced) claimed.add(found);
-        else if (points.length < LIMITS.points) points.push(brief.toTraditional(point));
+        return { point, number, own: findWhole(point), found: findWhole(quote) };
     });
+    const claimed = shown.flatMap(({ own, found = own }) => (own ? [own, found] : []));
+    for (const { point, number, found } of shown.filter(({ own }) => !own)) {
+        const { points } = sections[indexOfSection(number, sections)];
+        if (found && !claimed.some((other) => other.includes(found))) claimed.push(found);
+        else if (points.length < LIMITS.points) points.push(brief.toTraditional(point));
+    }
 };
 
 const questionsIn = ({ questions, sections }, brief) =>
