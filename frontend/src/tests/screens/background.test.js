@@ -175,6 +175,21 @@ test("a saved episode does not take a title of 120 characters", async () => {
     expect(disk.record("episode/e1").title).toBe("原本的標題");
 });
 
+test("Back asks before it drops a title that is too long to save", async () => {
+    const { confirmLabel, cancelLabel } = zh.background.dropTitleQuestion(80);
+    seedEpisode({ title: "原本的標題" });
+    await openApp("/episode?id=e1");
+    await tap(new RegExp(`^${zh.groups.background}`));
+    await type(zh.groups.episode, "長".repeat(120));
+    await tap(zh.common.back);
+    await tap(cancelLabel);
+    expect(screen.getByLabelText(zh.groups.episode)).toHaveDisplayValue("長".repeat(120));
+
+    await tap(zh.common.back);
+    await tap(confirmLabel);
+    expect(screen).toHavePathname("/episode");
+});
+
 test("the material comes first", async () => {
     await openApp("/new-episode");
     const inputs = screen.UNSAFE_getAllByType(TextInput).map(({ props }) => props["aria-label"]);
