@@ -4,9 +4,9 @@ const NUMBER = "[\\p{Nd}〇零一二三四五六七八九十壹貳參肆伍陸�
 
 /** Lines that are plainly headings. The first group is the heading, less Markdown's marks. */
 const MARKED_HEADINGS = [
-    /^#{1,6}\s+\*\*(.+)\*\*$/,
+    /^#{1,6}\s+\*\*([^*]+)\*\*$/,
     /^(?:#{1,6}\s+|#{2,6})([^#\s].*)$/,
-    /^\*\*([^*。]+)\*\*$/,
+    /^\*\*([^*。]*[^*。！!，,…」])\*\*$/,
     /^(【[^【】。]+】)$/,
 ];
 
@@ -43,14 +43,17 @@ const numberedHeading = (line, at, lines) => {
     if (line.length > LONGEST_NUMBERED || /[。，,；;]$/.test(line)) return undefined;
     const style = numberStyle(line);
     const isInList = [lines[at - 1], lines[at + 1]].some((near) => numberStyle(near) === style);
-    return style >= 0 && !isInList && at < lines.length - 1 ? line : undefined;
+    return style >= 0 && !isInList ? line : undefined;
 };
 
 /** The text as pieces `{heading, line, body}` that each begin at a heading's line, if it has any. */
 const cutAtHeadings = (text) => {
     const found = [...text.matchAll(/^.*\S.*$/gm)];
     const lines = found.map(([line]) => line.trim());
-    const [marked, numbered] = [lines.map(markedHeading), lines.map(numberedHeading)];
+    // The last line has nothing to head, so it is text to be said.
+    const [marked, numbered] = [markedHeading, numberedHeading].map((headingOf) =>
+        lines.map(headingOf).slice(0, -1),
+    );
     const countOf = (headings) => headings.filter(Boolean).length;
     const headings =
         countOf(marked) < 2 && countOf(numbered) >= 2

@@ -41,6 +41,9 @@ test.each([
     "我有三個規矩：\n1. 先留預備金\n2. 不看盤\n3. 不借錢\n就這樣。",
     "3.5 萬就這樣沒了\n我很難過。\n2.8 萬是房租\n還沒繳。",
     "#存股 #ETF\n大家好。",
+    "我跟他說：\n**我真的不想再這樣了！**\n然後就走了。",
+    "今天就到這裡。\n**謝謝大家**",
+    "今天就到這裡。\n【片尾音樂】",
     "第一段婚姻很短\n我不後悔。\n第二段感情很長\n也不後悔。",
 ])("what is to be said stays in the text: %j", (text) => {
     expect(splitScript(text)).toEqual([{ heading: "", body: text }]);
@@ -86,6 +89,14 @@ test("any paste keeps every character in order, within the limits", () => {
                 true,
             );
         },
+    );
+});
+
+test("marks inside a heading, and any in the text, stay", () => {
+    const body = "**真的** 5*3 是 #1";
+    const headings = ["C# 和 5*3 #", "**甲** 和 **乙**"];
+    expect(splitScript(headings.map((heading) => `## ${heading}\n${body}`).join("\n"))).toEqual(
+        headings.map((heading) => ({ heading, body })),
     );
 });
 
