@@ -1,9 +1,11 @@
+import { byField, fieldNames, filledFields } from "./background";
 import { outlineVersions } from "./outline";
 import { withTextKept } from "./scriptVersions";
 import { bodyVersions } from "./versions";
 
 // How a backup's records join those on the phone. Of two records the newer stands, and what the
-// host typed in the older one goes into its history.
+// host typed in the older one goes into its history. A background has none, so the phone keeps its
+// notes, and any field that the backup leaves blank.
 
 const withoutThoseIn = (items, others, keyOf) => {
     const known = new Set(others.map(keyOf));
@@ -26,8 +28,11 @@ const ofWhole = ({ replace }) => keepingVersions((record) => replace(record, rec
 
 const JOINS = {
     background: (newer, older, isOlderOnPhone) => {
+        if (!isOlderOnPhone) return newer;
+        const blank = withoutThoseIn(fieldNames(), filledFields(newer), String);
+        const kept = byField(filledFields(older, blank), (name) => older[name]);
         const added = withoutThoseIn(older.notes, newer.notes, ({ id }) => id);
-        return isOlderOnPhone ? { ...newer, notes: [...newer.notes, ...added] } : newer;
+        return { ...newer, ...kept, notes: [...newer.notes, ...added] };
     },
     answers: (newer, older) => {
         const added = withoutThoseIn(older, newer, ({ question }) => question);
