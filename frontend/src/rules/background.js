@@ -1,4 +1,4 @@
-import { DEFAULT_MINUTES, isFilled, LIMITS, titleSchema } from "@youliao/contract";
+import { countSpoken, DEFAULT_MINUTES, isFilled, LIMITS, titleSchema } from "@youliao/contract";
 
 const SPEC_TEXT = { kind: "text", max: LIMITS.field, isCounted: true, overflows: true };
 
@@ -7,17 +7,18 @@ const SPEC_TEXT = { kind: "text", max: LIMITS.field, isCounted: true, overflows:
  *
  * - `isCounted`: one of the six that the hub counts.
  * - `overflows`: text over its limit is offered a move to the notes.
+ * - `isMaterial`: what this episode has to say, as against how to say it.
  * - `isInProfile`: a new episode starts with the show profile's value.
  * - `isLocal`: never sent as part of a request's `background`.
  */
 export const BACKGROUND_FIELDS = {
     audience: { ...SPEC_TEXT, isInProfile: true },
-    stance: SPEC_TEXT,
-    experience: SPEC_TEXT,
-    mustCover: { kind: "points", max: LIMITS.mustCoverItem, isCounted: true },
+    stance: { ...SPEC_TEXT, isMaterial: true },
+    experience: { ...SPEC_TEXT, isMaterial: true },
+    mustCover: { kind: "points", max: LIMITS.mustCoverItem, isCounted: true, isMaterial: true },
     avoid: { ...SPEC_TEXT, isInProfile: true },
     hostPersona: { ...SPEC_TEXT, isInProfile: true },
-    notes: { kind: "notes", max: LIMITS.notes },
+    notes: { kind: "notes", max: LIMITS.notes, isMaterial: true },
     targetMinutes: { kind: "minutes", isInProfile: true },
     approach: { kind: "approach", isLocal: true },
     opening: { kind: "text", max: LIMITS.fixedLine, isInProfile: true },
@@ -52,6 +53,12 @@ export const EMPTY_BACKGROUND = byField(fieldNames(), (name) => kindOf(name).emp
 /** Those of these fields that hold some text. */
 export const filledFields = (background, names = fieldNames()) =>
     names.filter((name) => kindOf(name).texts(background[name]).some(isFilled));
+
+/** How many spoken characters of material the background holds. */
+export const materialCount = (background) =>
+    fieldNames(({ isMaterial }) => isMaterial)
+        .flatMap((name) => kindOf(name).texts(background[name]))
+        .reduce((count, text) => count + countSpoken(text), 0);
 
 /** Whether an episode can be saved with what was typed as its title. */
 export const isTitle = (typed) => titleSchema.safeParse(typed.trim()).success;

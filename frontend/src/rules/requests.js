@@ -38,6 +38,8 @@ const problemOf = ({ path, params, code, maximum, minimum }) => {
 export const checkRequest = (call, request) => {
     const { data, error } = CALLS[call].request.safeParse(request);
     if (error) return { problem: problemOf(error.issues[0]) };
+    if (!data.outline) return { request: data };
     // Empty points go only now, so that a problem numbers points as the host sees them.
-    return { request: data.outline ? { ...data, outline: outlineContent(data.outline) } : data };
+    const outline = { ...outlineContent(data.outline), shortfall: data.outline.shortfall };
+    return { request: { ...data, outline } };
 };

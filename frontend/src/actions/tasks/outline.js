@@ -1,5 +1,6 @@
 import { outlineFromReply, outlineVersions } from "../../rules/outline";
 import { briefOf } from "../../rules/requests";
+import { basisOf } from "../../rules/shortfall";
 import { newId } from "../../services/ids";
 import { changeBackground } from "../backgroundEdits";
 
@@ -14,13 +15,17 @@ export const outlineTask = {
     }),
     replacesEdits: ({ outline }) => outline?.isEdited,
 
-    run: async ({ task: { episodeId, mode }, request, ask, show, save, count }) => {
+    run: async ({ task: { episodeId, mode }, request, work, ask, show, save, count }) => {
         if (mode) changeBackground(episodeId, { approach: mode });
         const reply = await ask("outline", request, ({ outline }) =>
             show({ liveOutline: outline }),
         );
-        const generatedAt = new Date().toISOString();
-        const fresh = { ...outlineFromReply(reply, request.mode, newId), episodeId, generatedAt };
+        const fresh = {
+            ...outlineFromReply(reply, request.mode, newId),
+            episodeId,
+            basis: basisOf(work.background),
+            generatedAt: new Date().toISOString(),
+        };
         save("outline", (current) => outlineVersions.replace(current, fresh));
         count();
     },

@@ -1,7 +1,9 @@
 import { discardRecord, getRecord } from "../../context/useRecordsStore";
+import { outlineContent } from "../../rules/outline";
 import { briefOf } from "../../rules/requests";
 import { modelSection } from "../../rules/script";
 import { withNewScript } from "../../rules/scriptVersions";
+import { standingShortfall } from "../../rules/shortfall";
 import { newId } from "../../services/ids";
 import { DRAFTING_STEPS, driveDrafting, followDraft, skipCheck } from "./drafting";
 
@@ -10,7 +12,7 @@ const saveDraft = ({ task: { episodeId }, request, generationId, save, show }, d
     const fresh = {
         episodeId,
         generatedAt: new Date().toISOString(),
-        outline: request.outline,
+        outline: outlineContent(request.outline),
         sections: draft.map((section) => modelSection({ ...section, id: newId() })),
     };
     save("script", (current) => {
@@ -31,7 +33,11 @@ export const scriptTask = {
     // The outline's questions are for the host. The writer gets those that have an answer.
     request: ({ outline, ...work }) => ({
         ...briefOf(work),
-        outline: outline && { ...outline, questions: undefined },
+        outline: outline && {
+            ...outline,
+            questions: undefined,
+            shortfall: standingShortfall(outline, work.background),
+        },
     }),
     replacesEdits: ({ script }) => script?.sections.some(({ isEdited }) => isEdited),
 

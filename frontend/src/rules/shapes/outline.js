@@ -20,6 +20,8 @@ const version = outlineContentShape.extend({
     sections: z.array(section.extend({ id: text, order: z.int() })),
     /** Present when the material is too thin for the chosen length. */
     shortfall: text.optional(),
+    /** The length and the amount of material that the outline was made for. */
+    basis: z.object({ targetMinutes: z.number(), materialCount: z.int() }).optional(),
     /** Their answers are in the `answers` record. The section may have been removed. */
     questions: list(z.object({ question: text, sectionId: text.optional() })),
     generatedAt: moment,

@@ -1,7 +1,8 @@
 import { screen } from "expo-router/testing-library";
+import { outlineContent } from "../../rules/outline";
 import { disk } from "../mocks/disk";
 import { relay } from "../mocks/relay";
-import { meanwhile, openApp, relaunch, tap, type, waitASecond, zh } from "../support/app";
+import { choose, meanwhile, openApp, relaunch, tap, type, waitASecond, zh } from "../support/app";
 import { BACKGROUND, generationsUsed, OUTLINE, seedEpisode } from "../support/seeds";
 
 const { questions: text } = zh.outline;
@@ -87,6 +88,41 @@ test("thin material is said beside Generate script and at the questions", async 
     expect(screen.getByText(text.shortfall(SHORTFALL))).toBeOnTheScreen();
     await tap(text.addMaterial);
     expect(screen).toHavePathname("/background");
+});
+
+describe("an outline's shortfall", () => {
+    const MATERIAL = "那天我躲在公司廁所按下賣出".repeat(20);
+    const inBackground = (change) => async () => {
+        await tap(text.addMaterial);
+        await change();
+        await tap(zh.common.back);
+    };
+    const adding = (more) =>
+        inBackground(() => type(zh.background.experience.label, BACKGROUND.experience + more));
+    const choosing = (minutes) => inBackground(() => choose(new RegExp(`^${minutes}`)));
+
+    test.each([
+        ["an answer", true, () => answer(WHERE, MATERIAL)],
+        ["one more sentence", true, adding("後來我就哭了。")],
+        ["a longer length", true, choosing(20)],
+        ["much more material", false, adding(MATERIAL)],
+        ["a shorter length", false, choosing(5)],
+    ])("after %s, is shown and reaches the writer: %s", async (_, stands, change) => {
+        relay.hold("/outline");
+        await openOutline(OUTLINE);
+        await tap(zh.outline.regenerate);
+        const questions = [{ question: WHERE, sectionIndex: 0 }];
+        const reply = { ...outlineContent(OUTLINE), questions, shortfall: SHORTFALL };
+        await meanwhile(() => relay.last("/outline").answer(reply));
+        await waitASecond();
+        await relaunch("/outline?id=e1");
+        await change();
+        await waitASecond();
+
+        expect(screen.queryAllByText(text.shortfall(SHORTFALL))).toHaveLength(Number(stands));
+        await tap(zh.script.generate);
+        expect(relay.last("/script").body.outline.shortfall).toBe(stands ? SHORTFALL : undefined);
+    });
 });
 
 test("under Background an answer can be edited, removed and brought back", async () => {
