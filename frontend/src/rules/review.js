@@ -31,8 +31,10 @@ const findNumber = ({ body, isEdited }, quote) => {
     return at;
 };
 
+const byStart = (a, b) => a.start - b.start;
+
 /**
- * What to settle in a section before recording, in reading order.
+ * A section's placeholders and its numbers to confirm, in reading order.
  *
  * @returns {{kind: "placeholder" | "number", text: string, start: number}[]}
  */
@@ -47,7 +49,21 @@ export const looseEnds = (section) =>
             .filter((text) => !section.confirmedNumbers.includes(text))
             .map((text) => ({ kind: "number", text, start: findNumber(section, text) }))
             .filter(({ start }) => start >= 0),
-    ].sort((a, b) => a.start - b.start);
+    ].sort(byStart);
+
+/** What to settle before recording: the loose ends, and each `passage` that the host never said. */
+export const toSettle = (section) =>
+    [
+        ...looseEnds(section),
+        ...standingPassages(section)
+            .filter(({ kind, quote }) => kind === "invented" && quote)
+            .map((passage) => ({
+                kind: "invented",
+                text: passage.quote,
+                start: section.body.indexOf(passage.quote),
+                passage,
+            })),
+    ].sort(byStart);
 
 export const withNumberConfirmed = (section, quote) => ({
     ...section,

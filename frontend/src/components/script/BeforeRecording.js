@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { dismissPassage } from "../../actions/lineEdits";
 import { confirmNumber } from "../../actions/scriptEdits";
 import { getRecord } from "../../context/useRecordsStore";
 import { useRecord } from "../../hooks/useEpisode";
 import { useStrings } from "../../hooks/useStrings";
-import { looseEnds } from "../../rules/review";
+import { toSettle } from "../../rules/review";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Button from "../ui/Button";
@@ -16,17 +17,21 @@ import { MARK_TONES } from "./marks";
 import { usePlaces } from "./places";
 
 const SHOWN_AT_FIRST = 3;
-const ICONS = { placeholder: "create-outline", number: "help-circle-outline" };
+const ICONS = {
+    placeholder: "create-outline",
+    number: "help-circle-outline",
+    invented: "alert-circle-outline",
+};
 
 /** As a string without offsets, so that typing redraws the list only when an item comes or goes. */
 const pickItems = (script) =>
     JSON.stringify(
         script?.sections.flatMap((section, at) =>
-            looseEnds(section).map(({ kind, text }, index) => ({ kind, text, at, index })),
+            toSettle(section).map(({ kind, text }, index) => ({ kind, text, at, index })),
         ) ?? [],
     );
 
-/** The placeholders to fill and numbers to confirm. Each leads to its place, and goes when fixed. */
+/** Placeholders to fill, and numbers and claims to confirm. Each leads to its place until fixed. */
 const BeforeRecording = ({ episodeId }) => {
     const { outline, review } = useStrings();
     const items = JSON.parse(useRecord(episodeId, "script", pickItems));
@@ -36,9 +41,17 @@ const BeforeRecording = ({ episodeId }) => {
 
     const renderItem = ({ kind, text, at, index }) => {
         const section = () => getRecord(episodeId, "script").sections[at];
+        const find = () => toSettle(section())[index] ?? {};
         const show = () => {
-            const start = looseEnds(section())[index]?.start ?? 0;
-            places.visit(section().id, (card) => card.select(start, start + text.length));
+            const { start = 0, passage } = find();
+            places.visit(section().id, (card) =>
+                passage ? card.review(passage) : card.select(start, start + text.length),
+            );
+        };
+        const confirm = () => {
+            const { passage } = find();
+            if (passage) dismissPassage(episodeId, section().id, passage);
+            else confirmNumber(episodeId, section().id, text);
         };
         return (
             <View
@@ -60,12 +73,12 @@ const BeforeRecording = ({ episodeId }) => {
                         <Icon name="chevron-forward" tone="muted" size={16} />
                     )}
                 </Touchable>
-                {kind === "number" && (
+                {kind !== "placeholder" && (
                     <Button
                         variant="compact"
-                        label={review.numberIsRight}
-                        aria-label={`${review.numberIsRight}: ${text}`}
-                        onPress={() => confirmNumber(episodeId, section().id, text)}
+                        label={review.isRight}
+                        aria-label={`${review.isRight}: ${text}`}
+                        onPress={confirm}
                     />
                 )}
             </View>

@@ -44,7 +44,7 @@ const SectionCard = ({ episodeId, sectionId }) => {
     };
     const offers = {
         select: (start, end) => turnTo(true, (editor) => editor.select(start, end)),
-        review: () => turnTo(false, (view) => view.showFirst?.()),
+        review: (passage) => turnTo(false, (view) => view.show?.(passage)),
     };
 
     const renderText = () => {
@@ -72,7 +72,7 @@ const SectionCard = ({ episodeId, sectionId }) => {
                     label={isEditing ? review.seePassages(count) : review.editMyself}
                     onPress={
                         isEditing
-                            ? offers.review
+                            ? () => offers.review()
                             : () => offers.select(section.body.length, section.body.length)
                     }
                     className="-my-2 -ml-2 self-start"

@@ -33,16 +33,21 @@ const Block = ({ body, runs, block: { start, end, passage, at }, onEdit }) => {
     );
 };
 
-/** A section's text with what the check said under each sentence. The ref has `showFirst()`. */
+/**
+ * A section's text with what the check said under each sentence. The ref has `show(passage)`, which
+ * goes to that passage or else to the first.
+ */
 const SectionReview = ({ episodeId, section, onEdit, ref }) => {
     const page = usePage();
-    const firstView = useRef(null);
+    const views = useRef({});
     const { blocks, unplaced } = reviewBlocks(section);
     const runs = markedRuns(section);
     const items = [...blocks, ...unplaced.map((passage) => ({ passage }))];
     const first = items.find(({ passage }) => passage);
 
-    useImperativeHandle(ref, () => ({ showFirst: () => page.jumpTo(firstView.current, 24) }));
+    useImperativeHandle(ref, () => ({
+        show: (passage = first.passage) => page.jumpTo(views.current[keyOf(passage)], 24),
+    }));
 
     const renderItem = (item) => {
         const { passage, start } = item;
@@ -50,7 +55,7 @@ const SectionReview = ({ episodeId, section, onEdit, ref }) => {
         return (
             <View
                 key={passage ? keyOf(passage) : start}
-                ref={item === first ? firstView : undefined}
+                ref={passage && ((view) => void (views.current[keyOf(passage)] = view))}
                 collapsable={false}
                 className="gap-3"
             >

@@ -2,8 +2,8 @@ import { createContext, useContext, useEffect } from "react";
 
 /**
  * The cards of the script's page by id, for whatever leads to them. Each offers `show()`, and a
- * section also `select(start, end)` and `review()`. A card that is not drawn yet, as one just added,
- * is visited when it is.
+ * section also `select(start, end)` and `review(passage)`. A card that is not drawn yet, as one just
+ * added, is visited when it is.
  */
 export const createPlaces = () => {
     const cards = new Map();

@@ -172,3 +172,19 @@ test("an answer typed while its section is rewritten is kept", async () => {
         { question, answer: "三萬二", about: "真正怕的事" },
     ]);
 });
+
+test("what the host never said is to be settled before recording, until confirmed", async () => {
+    const script = scriptOf(BODIES);
+    const passage = { kind: "invented", quote: "手在抖。", reason: "沒提過。", question: "" };
+    script.sections[0].passages = [{ ...passage, state: "open" }];
+    seedEpisode({ outline: OUTLINE, script });
+    await openApp("/script?id=e1");
+    expect(screen.getByText(zh.review.itemsLeft(1))).toBeOnTheScreen();
+    await tap(new RegExp(zh.review.looseEnds.invented));
+    expect(button(zh.review.dismissWhat(passage.quote))).toBeOnTheScreen();
+
+    await tap(`${zh.review.isRight}: ${passage.quote}`);
+    expect(screen.queryByText(zh.review.beforeRecording)).toBeNull();
+    await tap(zh.list.undo);
+    expect(screen.getByText(zh.review.beforeRecording)).toBeOnTheScreen();
+});

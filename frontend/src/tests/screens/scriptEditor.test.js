@@ -139,7 +139,7 @@ test("each item to settle before recording leads to its place, and goes when fix
     await type(zh.script.body(1), "那天我躲在廁所。同事照樣去吃飯。");
     await waitASecond();
     expect(screen.getByText(zh.review.itemsLeft(1))).toBeOnTheScreen();
-    await tap(`${zh.review.numberIsRight}: 30`);
+    await tap(`${zh.review.isRight}: 30`);
     expect(screen.queryByText(zh.review.beforeRecording)).toBeNull();
 });
 
