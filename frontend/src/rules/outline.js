@@ -45,6 +45,10 @@ const textOf = (outline) => JSON.stringify(outlineContent(outline));
 
 export const outlineVersions = wholeVersions(textOf);
 
+/** What the sections' minutes are multiplied by, once the host has chosen another length. */
+export const lengthScale = (outline, { targetMinutes }) =>
+    targetMinutes / (outline?.basis?.targetMinutes ?? targetMinutes);
+
 /** Whether `outline` now differs from the one that a script was written from. */
 export const hasOutlineChanged = (outline, writtenFrom) =>
     Boolean(outline && writtenFrom) && textOf(outline) !== textOf(writtenFrom);

@@ -1,11 +1,13 @@
 import { LIMITS } from "@youliao/contract";
 import { memo } from "react";
 import { View } from "react-native";
+import { getBackground } from "../../actions/backgroundEdits";
 import { editOutlineSection } from "../../actions/outlineEdits";
 import { getRecord } from "../../context/useRecordsStore";
 import { useRows } from "../../hooks/useRows";
 import { useStrings } from "../../hooks/useStrings";
 import { useWatched } from "../../hooks/useWatched";
+import { lengthScale } from "../../rules/outline";
 import { findSection } from "../../rules/script";
 import BoundField from "../BoundField";
 import Button from "../ui/Button";
@@ -19,6 +21,9 @@ const SectionFields = ({ episodeId, sectionId, position }) => {
     const current = () => findSection(getRecord(episodeId, "outline"), sectionId);
     const change = (changes) => editOutlineSection(episodeId, sectionId, changes);
     const minutes = useWatched(() => current()?.minutes);
+    const scale = useWatched(() =>
+        lengthScale(getRecord(episodeId, "outline"), getBackground(episodeId)),
+    );
     const { rows, add, remove } = useRows(
         () => current()?.points,
         (points) => change({ points }),
@@ -73,7 +78,7 @@ const SectionFields = ({ episodeId, sectionId, position }) => {
                     disabled={rows.length >= LIMITS.points}
                     onPress={add}
                 />
-                <SectionLength minutes={minutes} />
+                <SectionLength minutes={minutes && minutes * scale} />
             </View>
         </View>
     );

@@ -53,6 +53,13 @@ test("the thread can be edited, and reaches the writer with the minutes", async 
     });
 });
 
+test("the sections' minutes follow a length that was chosen afterwards", async () => {
+    const sections = OUTLINE.sections.map((section) => ({ ...section, minutes: 6 }));
+    await openOutline({ ...OUTLINE, sections, basis: { targetMinutes: 20, materialCount: 0 } });
+    expect(BACKGROUND.targetMinutes).toBe(10);
+    expect(screen.getAllByText("約 3 分鐘")).toHaveLength(3);
+});
+
 test("the questions are offered beside Generate script, which does not wait for them", async () => {
     await openOutline(ASKING);
     expect(invitation()).toBeOnTheScreen();
