@@ -177,6 +177,34 @@ describe("hollow replies", () => {
         assert.deepEqual(bodies, WHOLE.with(0, body));
     });
 
+    test("a section that rambles far past its length is ended, and the next is asked for", async (t) => {
+        const beats =
+            "我當時感覺非常緊張，所以決定全部賣掉，後來價格慢慢回升，現在管理比較保守，這條規則改變了我，房租下禮拜就要繳，貓又剛好需要拔牙，不會輕易用掉資金".split(
+                "，",
+            );
+        const orders = fc.sample(fc.shuffledSubarray(beats, { minLength: 2, maxLength: 2 }), {
+            seed: 9,
+            numRuns: 60,
+        });
+        const text = `--- 1\n${orders.map((order) => `${order.join("，")}。\n`).join("")}`;
+        const short = { background: { targetMinutes: 5 } };
+        const { bodies, asked } = await write(t, [{ text, hang: true }], { request: short });
+        assert.ok(text.includes(`${bodies[0]}\n`) && bodies[0].length < 850);
+        assert.deepEqual([bodies.slice(1), asked[1]], [WHOLE.slice(1), [2, 3]]);
+    });
+
+    test("a section that is far past its length with new material is kept whole", async (t) => {
+        const body = Array.from({ length: 1500 }, (_, at) =>
+            at % 15 === 14
+                ? "。"
+                : "我你他們的了是在有這那就也都還要會可以說看聽想做走來去買賣錢"[
+                      Math.floor(Math.abs(Math.sin(at * at)) * 1e4) % 30
+                  ],
+        ).join("");
+        const short = { background: { targetMinutes: 5 } };
+        assert.equal((await write(t, [each(body)], { request: short })).bodies[0], body);
+    });
+
     test("a refrain is not a loop", async (t) => {
         const refrain = ["考官", "教練", "阿嬤", "我爸", "神明"].map(
             (who) => `${who}也搖頭。我又沒過，下次再來。`,

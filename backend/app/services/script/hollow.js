@@ -1,7 +1,7 @@
 import { countSpoken } from "@youliao/contract";
 import { RelayError } from "../../errors.js";
 import { parseObject, requireChinese } from "../model/ask.js";
-import { gramsOf } from "../text/matching.js";
+import { gramsOf, shareOf } from "../text/matching.js";
 import { splitSentences } from "../text/sentences.js";
 
 // A hollow reply is found by counting alone: a refusal is short, and a loop repeats itself.
@@ -30,6 +30,19 @@ export const createLoopGuard = () => {
             if (read.split(tail).length > LOOP.times) throw new RelayError("model_hollow");
         }
     };
+};
+
+/** How long a section must be before its `tail` is held against the `window` before it. */
+const RAMBLE = { timesPlanned: 2, least: 500, tail: 150, window: 1500, gram: 4, share: 0.5 };
+
+/**
+ * Whether a section is far past its length and now saying the same things in other orders, as a weak
+ * model will until its token limit. New material, however long, is never rambling.
+ */
+export const isRambling = ({ body, chars }) => {
+    if (body.length < Math.max(RAMBLE.least, RAMBLE.timesPlanned * chars)) return false;
+    const [earlier, tail] = [body.slice(-RAMBLE.window, -RAMBLE.tail), body.slice(-RAMBLE.tail)];
+    return shareOf(gramsOf(tail, RAMBLE.gram), gramsOf(earlier, RAMBLE.gram)) >= RAMBLE.share;
 };
 
 /** Honest beside a fuller section. A reply that has nothing else is hollow. */

@@ -1,6 +1,6 @@
 import { RelayError } from "../../errors.js";
 import { createTidier, tidy } from "../text/tidy.js";
-import { createLoopGuard, isSlight, requireSubstance } from "./hollow.js";
+import { createLoopGuard, isRambling, isSlight, requireSubstance } from "./hollow.js";
 import { createMarkReader } from "./marks.js";
 
 /**
@@ -31,6 +31,10 @@ export const createReplyReader = (places, { brief, emit }) => {
     const close = () => {
         if (!open) return;
         say(open.tidier.end());
+        finish();
+    };
+
+    const finish = () => {
         requireSubstance(open.body, expected(open), hasMarks);
         bodies.push(open.body);
         emit({ type: "whole", index: open.index });
@@ -67,7 +71,13 @@ export const createReplyReader = (places, { brief, emit }) => {
         onText(text) {
             guard(text);
             hasPreface ||= !hasMarks && text.trim() !== "";
-            if (open) say(open.tidier.push(text));
+            const sentences = open?.tidier.push(text);
+            if (!sentences) return;
+            say(sentences);
+            if (isRambling(open)) {
+                finish();
+                throw new RelayError("model_cut_short");
+            }
         },
     };
 
