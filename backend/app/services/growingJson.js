@@ -8,29 +8,28 @@ import { JSONParser } from "@streamparser/json";
  * @returns {{onChunk: Function, onRestart: Function}} Options for `ask.json`.
  */
 export const followJson = (openList, onGrowth) => {
-    let parser;
+    let parser, fields, hasGrown;
 
     const begin = () => {
-        const fields = {};
+        fields = {};
         parser = new JSONParser({ paths: ["$.*", `$.${openList}.*`] });
         parser.onError = () => {};
         parser.onValue = ({ key, value, stack }) => {
             if (stack.length > 1) fields[openList] = [...(fields[openList] ?? []), value];
             else fields[key] = value;
-            grown.push({ ...fields });
+            hasGrown = true;
         };
     };
 
-    // The parser swallows what its callback throws, so `onGrowth` is called outside it.
-    const grown = [];
     return {
         onChunk(chunk) {
             const from = parser ? 0 : chunk.indexOf("{");
             if (from < 0) return;
             if (!parser) begin();
+            hasGrown = false;
             parser.write(chunk.slice(from));
-            const latest = grown.splice(0).at(-1);
-            if (latest) onGrowth(latest);
+            // The parser swallows what its callback throws, so `onGrowth` is called outside it.
+            if (hasGrown) onGrowth(fields);
         },
         onRestart() {
             parser = undefined;

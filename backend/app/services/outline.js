@@ -12,6 +12,7 @@ import { renderPrompt } from "../prompts/index.js";
 import { followJson } from "./growingJson.js";
 import { requireChinese } from "./model/ask.js";
 import { createQuoteFinder } from "./text/matching.js";
+import { memoize } from "./text/memoize.js";
 import { tidy } from "./text/tidy.js";
 
 /** The fewest and most sections that suit each length in minutes. */
@@ -61,11 +62,7 @@ const clean = (text, brief) => (countSpoken(text) > 0 ? tidy(text, brief.toTradi
 
 /** Makes a function from a reply to its outline. Each line is tidied once, however often it recurs. */
 const createTidying = (brief) => {
-    const known = new Map();
-    const once = (text) => {
-        if (!known.has(text)) known.set(text, clean(text, brief));
-        return known.get(text);
-    };
+    const once = memoize((text) => clean(text, brief));
     return (reply) => ({
         mode: reply.mode,
         ...eachLine((name) => once(reply[name]) || undefined),

@@ -1,10 +1,10 @@
-import { countTyped, isApplicable, LIMITS, splitPlaceholders } from "@youliao/contract";
+import { countTyped, isApplicable, LIMITS } from "@youliao/contract";
 import { createQuoteFinder, gramsOf } from "../text/matching.js";
 import { createValueCheck } from "../text/numbers.js";
 import { tidy } from "../text/tidy.js";
 import { findingOf } from "./findings.js";
 import { byGravity, FLAWS } from "./flaws.js";
-import { locate } from "./sections.js";
+import { locate, spokenPart } from "./sections.js";
 
 /** New pairs of characters that an edit may bring in without a source: enough to mend a join. */
 const FREE_WORDING = 16;
@@ -31,8 +31,7 @@ export const createEditCheck = (sections, brief) => {
 
     /** It may bring in no number that the host never gave, and little wording without a source. */
     const addsNothing = (replacement, { body }, source) => {
-        const said = splitPlaceholders(replacement).filter((run) => !run.isPlaceholder);
-        const spoken = said.map(({ text }) => text).join("\n");
+        const spoken = spokenPart(replacement);
         if (strayIn(spoken).some((number) => !body.includes(number.quote))) return false;
         const backing = source ? material.find(source) : "";
         if (backing === undefined) return false;

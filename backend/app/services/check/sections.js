@@ -2,7 +2,8 @@ import { isFilled, splitPlaceholders } from "@youliao/contract";
 import { createQuoteFinder } from "../text/matching.js";
 import { UNTRUE } from "./flaws.js";
 
-const spokenPart = (body) =>
+/** The text with a line break in place of each placeholder. */
+export const spokenPart = (body) =>
     splitPlaceholders(body)
         .map((run) => (run.isPlaceholder ? "\n" : run.text))
         .join("");

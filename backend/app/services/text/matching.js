@@ -1,8 +1,8 @@
-import { memoizeByChar } from "./memoize.js";
+import { memoize } from "./memoize.js";
 import { simplify } from "./simplified.js";
 
 /** A letter or digit with its case, width and script folded. Anything else folds to nothing. */
-const foldChar = memoizeByChar((char) =>
+const foldChar = memoize((char) =>
     /[\p{L}\p{N}]/u.test(char) ? simplify(char.normalize("NFKC").toLowerCase()) : "",
 );
 
