@@ -1,5 +1,5 @@
 import { eraseEpisode, eraseEverything } from "../services/storage/episodes";
-import { askToDelete, tell } from "../context/useDialogStore";
+import { askToDelete, tellProblem } from "../context/useDialogStore";
 import { abortJob, useJobsStore } from "../context/useJobsStore";
 import { getEpisode, unlistEpisode, useLibraryStore } from "../context/useLibraryStore";
 import { resetCount } from "../context/useQuotaStore";
@@ -10,7 +10,7 @@ import { dismissFailure } from "./jobs";
 import { loadStoredState } from "./launch";
 
 const reportFailure = () => {
-    tell({ icon: "alert-circle", ...getStrings().storage.deleteFailed });
+    tellProblem(getStrings().storage.deleteFailed);
     return false;
 };
 

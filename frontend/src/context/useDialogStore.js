@@ -41,3 +41,5 @@ export const askForText = openDialog;
 
 /** Tells the host something, with one button. */
 export const tell = (dialog) => openDialog({ ...dialog, isMessage: true });
+export const tellProblem = (dialog) => tell({ icon: "alert-circle", ...dialog });
+export const tellDone = (dialog) => tell({ icon: "checkmark-circle", tone: "success", ...dialog });

@@ -3,7 +3,7 @@ import { useRef, useState } from "react";
 import { settleProblem } from "../actions/generation";
 import { declineProfile } from "../actions/profile";
 import { prepareRequest } from "../actions/tasks";
-import { tell } from "../context/useDialogStore";
+import { tellProblem } from "../context/useDialogStore";
 import { useLibraryStore } from "../context/useLibraryStore";
 import {
     blankForm,
@@ -55,7 +55,7 @@ export const useNewEpisode = () => {
             return true;
         }
         isSaving.current = false;
-        tell({ icon: "alert-circle", ...strings.storage.createFailed });
+        tellProblem(strings.storage.createFailed);
         return false;
     };
 

@@ -47,18 +47,21 @@ export const byField = (names, valueOf) =>
 
 export const PROFILE_FIELDS = fieldNames(({ isInProfile }) => isInProfile);
 export const COUNTED_FIELDS = fieldNames(({ isCounted }) => isCounted);
+const MATERIAL_FIELDS = fieldNames(({ isMaterial }) => isMaterial);
 
 export const EMPTY_BACKGROUND = byField(fieldNames(), (name) => kindOf(name).empty);
 
+/** Every text in these fields. */
+export const textsOf = (background, names = fieldNames()) =>
+    names.flatMap((name) => kindOf(name).texts(background[name]));
+
 /** Those of these fields that hold some text. */
 export const filledFields = (background, names = fieldNames()) =>
-    names.filter((name) => kindOf(name).texts(background[name]).some(isFilled));
+    names.filter((name) => textsOf(background, [name]).some(isFilled));
 
 /** How many spoken characters of material the background holds. */
 export const materialCount = (background) =>
-    fieldNames(({ isMaterial }) => isMaterial)
-        .flatMap((name) => kindOf(name).texts(background[name]))
-        .reduce((count, text) => count + countSpoken(text), 0);
+    textsOf(background, MATERIAL_FIELDS).reduce((count, text) => count + countSpoken(text), 0);
 
 /** Whether an episode can be saved with what was typed as its title. */
 export const isTitle = (typed) => titleSchema.safeParse(typed.trim()).success;

@@ -1,4 +1,5 @@
-import { byField, fieldNames, filledFields } from "./background";
+import { isFilled } from "@youliao/contract";
+import { byField, fieldNames, filledFields, textsOf } from "./background";
 import { outlineVersions } from "./outline";
 import { withTextKept } from "./scriptVersions";
 import { bodyVersions } from "./versions";
@@ -55,4 +56,16 @@ export const joinRecords = (kind, own, backedUp, isBackupNewer) => {
     if (!own || !backedUp) return own ?? backedUp;
     const [newer, older] = isBackupNewer ? [backedUp, own] : [own, backedUp];
     return (JOINS[kind] ?? ofWhole(bodyVersions))(newer, older, isBackupNewer);
+};
+
+const typedIn = ({ background, answers }) =>
+    [
+        ...(background ? textsOf(background) : []),
+        ...(answers ?? []).map(({ answer }) => answer),
+    ].filter(isFilled);
+
+/** Whether going from one `{background, answers}` to another would drop typed text for good. */
+export const dropsTyping = (before, after) => {
+    const kept = typedIn(after);
+    return typedIn(before).some((text) => !kept.some((other) => other.includes(text.trim())));
 };

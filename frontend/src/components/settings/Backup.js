@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { backUp, restoreBackup } from "../../actions/backup";
+import { backUp } from "../../actions/backup";
+import { restoreBackup } from "../../actions/restoreBackup";
 import { useStrings } from "../../hooks/useStrings";
 import Button from "../ui/Button";
 import Card from "../ui/Card";

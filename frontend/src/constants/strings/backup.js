@@ -14,10 +14,11 @@ export const zhHant = {
             title: "備份沒有存成",
             message: "這個資料夾可能無法寫入或空間不夠，請換一個。",
         },
-        restored: ({ added, updated, same }) => ({
+        restored: ({ added, updated, same, setAside }) => ({
             title: "還原完成",
-            message: `新增 ${added} 集，更新 ${updated} 集，${same} 集不用更動。手機上比較新的內容都沒有被蓋掉。`,
+            message: `新增 ${added} 集，更新 ${updated} 集，${same} 集不用更動。手機上比較新的內容都沒有被蓋掉。${setAside ? `被換掉的背景另存成 ${setAside} 集，標題以「還原前」開頭。` : ""}`,
         }),
+        setAsideTitle: (title) => `還原前：${title}`,
         notRestored: {
             title: "還原沒有做完",
             message: "手機空間可能不夠。清出空間後再還原一次，就會補上其餘的。",
@@ -54,10 +55,11 @@ export const en = {
             title: "The backup wasn't saved",
             message: "That folder may be full or read-only. Try another.",
         },
-        restored: ({ added, updated, same }) => ({
+        restored: ({ added, updated, same, setAside }) => ({
             title: "Restored",
-            message: `${counted(added, "episode")} added, ${updated} updated, ${same} unchanged. Nothing newer on this phone was overwritten.`,
+            message: `${counted(added, "episode")} added, ${updated} updated, ${same} unchanged. Nothing newer on this phone was overwritten.${setAside ? ` Background text that was replaced is kept in ${counted(setAside, "episode")} titled “Before restoring”.` : ""}`,
         }),
+        setAsideTitle: (title) => `Before restoring: ${title}`,
         notRestored: {
             title: "Restoring didn't finish",
             message: "The phone may be full. Free some space and restore again to get the rest.",

@@ -1,5 +1,6 @@
 import { screen } from "expo-router/testing-library";
-import { backUp, restoreBackup } from "../../actions/backup";
+import { backUp } from "../../actions/backup";
+import { restoreBackup } from "../../actions/restoreBackup";
 import { changeBackground, saveAnswer } from "../../actions/backgroundEdits";
 import { openEpisode } from "../../actions/jobs";
 import { editOutline } from "../../actions/outlineEdits";
@@ -8,7 +9,7 @@ import { listVersions } from "../../actions/versions";
 import { getWork } from "../../actions/work";
 import { useDialogStore } from "../../context/useDialogStore";
 import { getEpisode, useLibraryStore } from "../../context/useLibraryStore";
-import { changeProfile, getProfile } from "../../context/useProfileStore";
+import { changeProfile, getProfile, getProfileFields } from "../../context/useProfileStore";
 import { byField, EMPTY_BACKGROUND, PROFILE_FIELDS } from "../../rules/background";
 import formatOne from "../fixtures/format1.json";
 import { device } from "../mocks/audio/device";
@@ -115,6 +116,57 @@ test("of each record the newer stands, and text typed in the older can be restor
     await restoreBackup();
     expect(told()).toMatchObject(text.restored({ added: 0, updated: 0, same: 1 }));
     expect(disk.writes).toEqual([]);
+});
+
+describe("typed text that a newer backup replaces, where there is no history", () => {
+    const stance = (value) => () => changeBackground("e1", { stance: value });
+    const note = (value) => () => changeBackground("e1", { notes: [{ id: "n", text: value }] });
+    const answer = (value) => () => saveAnswer("e1", { question: "後來呢？", answer: value });
+    const opening = (value) => () =>
+        changeProfile({ fields: { ...getProfileFields(), opening: value } });
+    const copies = () => useLibraryStore.getState().episodes.filter(({ id }) => id !== "e1");
+    const storedUnder = ({ id }) =>
+        JSON.stringify([disk.record(`background/${id}`), disk.record(`answers/${id}`)]);
+
+    test.each([
+        ["a field", stance, "我在最低點全賣了"],
+        ["a note", note, "我在最低點全賣了"],
+        ["an answer", answer, "我在最低點全賣了"],
+        ["the profile", opening, zh.profile.title],
+    ])("is set aside from %s, once", async (_name, type, title) => {
+        const file = await backupOf([2, type("備份裡的")]);
+        await phoneWhere([1, type("手機上的")]);
+        pick(file);
+        await restoreBackup();
+        expect(told().message).toContain("另存成 1 集");
+        await restoreBackup();
+        await restart();
+
+        expect(copies()).toMatchObject([{ title: text.setAsideTitle(title) }]);
+        expect(storedUnder(copies()[0])).toContain("手機上的");
+        expect(storedUnder({ id: "e1" })).not.toContain("手機上的");
+    });
+
+    test("needs no copy when the backup only adds to it", async () => {
+        const file = await backupOf([2, stance("先留生活費，再定期定額")]);
+        await phoneWhere([1, stance("先留生活費")]);
+        pick(file);
+        await restoreBackup();
+        expect(disk.record("background/e1").stance).toBe("先留生活費，再定期定額");
+        expect(copies()).toEqual([]);
+    });
+
+    test("survives a kill at any write", async () => {
+        pick(await backupOf([2, stance("備份裡的")]));
+        await killedAtEveryWrite({
+            seed: () => seedEpisode({ background: { ...EMPTY_BACKGROUND, stance: "手機上的" } }),
+            act: restoreBackup,
+            verify: () => {
+                const { episodes } = useLibraryStore.getState();
+                expect(episodes.map(storedUnder).join()).toContain("手機上的");
+            },
+        });
+    });
 });
 
 test("the show profile comes back unless the phone's is newer", async () => {
