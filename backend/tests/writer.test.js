@@ -177,6 +177,43 @@ describe("hollow replies", () => {
         assert.deepEqual(bodies, WHOLE.with(0, body));
     });
 
+    describe("a section whose plan is a single line", () => {
+        const line = "我爸沒講話，添了第二碗。";
+        const outline = sampleOutline();
+        outline.sections.forEach((section) => (section.points = [`停在這裡：${line}`]));
+        const planned = { request: { ...request, outline } };
+
+        test("may be that line, and nothing is bought again", async (t) => {
+            const reply = `${marked(1)}--- 2\n${line}\n${marked(3)}`;
+            const { bodies, asked } = await write(t, [reply], planned);
+            assert.deepEqual([bodies, asked.length], [WHOLE.with(1, line), 1]);
+        });
+
+        test("may be all that a retry has left to write", async (t) => {
+            const written = WHOLE.slice(0, 2).map((body) => ({ heading: "前面", body }));
+            const retry = { request: { ...planned.request, written } };
+            const { bodies } = await write(t, [`--- 3\n${line}`], retry);
+            assert.deepEqual(bodies, WHOLE.with(2, line));
+        });
+
+        for (const [name, body] of [
+            [
+                "a refusal that quotes it",
+                "很抱歉，「我爸沒講話，添了第二碗」這一段內容我沒辦法幫你寫。",
+            ],
+            ["a loop of it", line.repeat(8)],
+        ]) {
+            test(`is written again after ${name}`, async (t) => {
+                const reply = `${marked(1)}--- 2\n${body}\n${marked(3)}`;
+                assert.deepEqual((await write(t, [reply], planned)).bodies, WHOLE);
+            });
+        }
+
+        test("does not make a copy of the outline a script", async (t) => {
+            assert.equal((await write(t, [each(line)], planned)).code, "model_hollow");
+        });
+    });
+
     test("a section that rambles far past its length is ended, and the next is asked for", async (t) => {
         const beats =
             "我當時感覺非常緊張，所以決定全部賣掉，後來價格慢慢回升，現在管理比較保守，這條規則改變了我，房租下禮拜就要繳，貓又剛好需要拔牙，不會輕易用掉資金".split(

@@ -22,7 +22,13 @@ export const draftScript = async ({ outline, written = [] }, job) => {
     const count = outline.sections.length;
     const lengths = shareLength(outline.sections, brief);
     const places = outline.sections
-        .map(({ heading }, index) => ({ index, number: index + 1, heading, chars: lengths[index] }))
+        .map(({ heading, points }, index) => ({
+            index,
+            number: index + 1,
+            heading,
+            chars: lengths[index],
+            plan: points.join("\n"),
+        }))
         .slice(written.length);
     const scriptOf = (bodies) => ({
         sections: [

@@ -12,6 +12,8 @@ const LOOP = { tail: 30, times: 4, window: 2000 };
 /** A loop too brief for that shows at its end: under this `share` of its runs of `gram` differ. */
 const VARIETY = { gram: 4, share: 1 / 4 };
 
+const isVaried = (body) => gramsOf(body, VARIETY.gram).size >= countSpoken(body) * VARIETY.share;
+
 /** A section is never padded, so it may be far shorter than planned: but not a sentence or two. */
 const FLOOR = { share: 1 / 5, least: 20, most: 60, sentences: 3 };
 
@@ -49,6 +51,12 @@ export const isRambling = ({ body, chars }) => {
 export const isSlight = (body, chars) =>
     countSpoken(body) < Math.min(FLOOR.most, chars * FLOOR.share);
 
+/** Whether a section says most of its plan and little else. It may then be a single line. */
+export const isAsPlanned = (body, plan) => {
+    const [said, planned] = [body, plan].map((text) => gramsOf(text, 2));
+    return Math.min(shareOf(said, planned), shareOf(planned, said)) >= 1 / 2 && isVaried(body);
+};
+
 /** Throws unless a finished text, for which `chars` were planned, is Chinese prose of some length. */
 export const requireSubstance = (body, chars, isMarked) => {
     if (body.startsWith("{") && parseObject(body)) throw new RelayError("model_wrong_shape");
@@ -59,7 +67,5 @@ export const requireSubstance = (body, chars, isMarked) => {
         isSeveralBeats ? 0 : chars * FLOOR.share,
         isMarked ? 0 : chars * UNMARKED_SHARE,
     );
-    const length = countSpoken(body);
-    if (length < floor || gramsOf(body, VARIETY.gram).size < length * VARIETY.share)
-        throw new RelayError("model_hollow");
+    if (countSpoken(body) < floor || !isVaried(body)) throw new RelayError("model_hollow");
 };

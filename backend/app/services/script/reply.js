@@ -1,12 +1,13 @@
 import { RelayError } from "../../errors.js";
 import { createTidier, tidy } from "../text/tidy.js";
-import { createLoopGuard, isRambling, isSlight, requireSubstance } from "./hollow.js";
+import { createLoopGuard, isAsPlanned, isRambling, isSlight, requireSubstance } from "./hollow.js";
 import { createMarkReader } from "./marks.js";
 
 /**
- * A section to write.
+ * A section to write. `plan` is what it should say: its points, or its present text.
  *
- * @typedef {{index: number, heading: string, chars: number, mayShrink?: boolean}} Place
+ * @typedef {{index: number, heading: string, chars: number, plan: string,
+ *     mayShrink?: boolean}} Place
  */
 
 /**
@@ -28,6 +29,11 @@ export const createReplyReader = (places, { brief, emit }) => {
     /** The host's own instruction may ask for a single sentence. */
     const expected = ({ chars, mayShrink }) => (mayShrink && hasMarks ? 0 : chars);
 
+    /** A whole script must be more than its outline, but what is left of one need not be. */
+    const saysLittle = (body, at) =>
+        isSlight(body, expected(places[at])) &&
+        (places[0].index === 0 || !isAsPlanned(body, places[at].plan));
+
     const close = () => {
         if (!open) return;
         say(open.tidier.end());
@@ -35,7 +41,8 @@ export const createReplyReader = (places, { brief, emit }) => {
     };
 
     const finish = () => {
-        requireSubstance(open.body, expected(open), hasMarks);
+        if (!isAsPlanned(open.body, open.plan))
+            requireSubstance(open.body, expected(open), hasMarks);
         bodies.push(open.body);
         emit({ type: "whole", index: open.index });
         open = undefined;
@@ -115,7 +122,7 @@ export const createReplyReader = (places, { brief, emit }) => {
             }
             close();
             if (bodies.length === 0) throw new RelayError("model_wrong_shape");
-            if (bodies.every((body, at) => isSlight(body, expected(places[at])))) {
+            if (bodies.every(saysLittle)) {
                 restart();
                 throw new RelayError("model_hollow");
             }

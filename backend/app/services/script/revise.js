@@ -13,6 +13,7 @@ const revise = async ({ outline, script, feedback = [], instruction = "" }, inde
         chars:
             countSpoken(sections[index].body) ||
             Math.round(job.brief.charsToWrite / sections.length),
+        plan: sections[index].body,
         mayShrink: isFilled(instruction),
         passages: feedback.filter(({ sectionIndex }) => sectionIndex === index),
     }));
