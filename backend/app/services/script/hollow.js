@@ -54,11 +54,11 @@ export const isSlight = (body, chars) =>
 /** Whether a section says most of its plan and little else. It may then be a single line. */
 export const isAsPlanned = (body, plan) => {
     const [said, planned] = [body, plan].map((text) => gramsOf(text, 2));
-    return Math.min(shareOf(said, planned), shareOf(planned, said)) >= 1 / 2 && isVaried(body);
+    return Math.min(shareOf(said, planned), shareOf(planned, said)) >= 1 / 2;
 };
 
 /** Throws unless a finished text, for which `chars` were planned, is Chinese prose of some length. */
-export const requireSubstance = (body, chars, isMarked) => {
+export const requireSubstance = (body, chars, isMarked, plan = "") => {
     if (body.startsWith("{") && parseObject(body)) throw new RelayError("model_wrong_shape");
     requireChinese(body);
     const isSeveralBeats = splitSentences(body).filter(countSpoken).length >= FLOOR.sentences;
@@ -67,5 +67,6 @@ export const requireSubstance = (body, chars, isMarked) => {
         isSeveralBeats ? 0 : chars * FLOOR.share,
         isMarked ? 0 : chars * UNMARKED_SHARE,
     );
-    if (countSpoken(body) < floor || !isVaried(body)) throw new RelayError("model_hollow");
+    const isTooShort = countSpoken(body) < floor && !isAsPlanned(body, plan);
+    if (isTooShort || !isVaried(body)) throw new RelayError("model_hollow");
 };

@@ -41,8 +41,7 @@ export const createReplyReader = (places, { brief, emit }) => {
     };
 
     const finish = () => {
-        if (!isAsPlanned(open.body, open.plan))
-            requireSubstance(open.body, expected(open), hasMarks);
+        requireSubstance(open.body, expected(open), hasMarks, open.plan);
         bodies.push(open.body);
         emit({ type: "whole", index: open.index });
         open = undefined;
