@@ -9,6 +9,9 @@ export const countSpoken = (text) => text.match(SPOKEN_UNIT)?.length ?? 0;
 /** The length that limits apply to: code points, with CRLF as one. */
 export const countTyped = (text) => Array.from(text.replace(/\r\n/g, "\n")).length;
 
+/** The first `max` code points, so that no character is cut in half. */
+export const clipText = (text, max) => Array.from(text).slice(0, max).join("");
+
 /** Minutes that `countSpoken` units take to read aloud, unrounded. */
 export const minutesToRead = (count) => count / CHARS_PER_MINUTE;
 

@@ -1,4 +1,4 @@
-import { LIMITS } from "@youliao/contract";
+import { clipText, LIMITS } from "@youliao/contract";
 import { tellDone, tellProblem } from "../context/useDialogStore";
 import { getEpisode, relistEpisode } from "../context/useLibraryStore";
 import { keepForm, useNewEpisodeStore } from "../context/useNewEpisodeStore";
@@ -30,8 +30,8 @@ const addEpisode = async ({ episode: head, ...groups }) => {
 /** A background and answers have no history, so the phone's go into an episode of their own. */
 const setAside = (title, { background, answers }, counts) => {
     const now = new Date().toISOString();
-    const named = Array.from(getStrings().backup.setAsideTitle(title)).slice(0, LIMITS.title);
-    const episode = { id: newId(), title: named.join(""), createdAt: now, updatedAt: now };
+    const named = clipText(getStrings().backup.setAsideTitle(title), LIMITS.title);
+    const episode = { id: newId(), title: named, createdAt: now, updatedAt: now };
     counts.setAside += 1;
     const copy = { ...EMPTY_BACKGROUND, ...background, episodeId: episode.id };
     return addEpisode({ episode, background: copy, answers });

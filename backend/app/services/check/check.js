@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { countSpoken, LIMITS } from "@youliao/contract";
+import { clipText, countSpoken, LIMITS } from "@youliao/contract";
 import { RelayError } from "../../errors.js";
 import { renderPrompt } from "../../prompts/index.js";
 import { followJson } from "../growingJson.js";
@@ -15,7 +15,7 @@ import { findStrayNumbers, notesOn } from "./strayNumbers.js";
 /** More than a real script has. Any beyond these cannot be cleared, and so stay listed. */
 const MOST_NUMBERS_ASKED = 150;
 
-const clip = (text) => Array.from(text).slice(0, LIMITS.passageText).join("");
+const clip = (text) => clipText(text, LIMITS.passageText);
 
 /** Passages come back as `feedback`, so they have to fit that request's limits. */
 const toPassages = (findings) =>

@@ -1,4 +1,4 @@
-import { countSpoken } from "@youliao/contract";
+import { clipText, countSpoken } from "@youliao/contract";
 import { gramsOf, shareOf } from "../text/matching.js";
 import { splitSentences } from "../text/sentences.js";
 
@@ -19,7 +19,7 @@ export const findHints = (sections) => {
         const retold = splitSentences(body).find(isRetold) ?? "";
         for (const gram of gramsOf(body, RETOLD.gram)) earlier.add(gram);
         return [
-            { what: "前面講過", quote: Array.from(retold).slice(0, RETOLD.shown).join("") },
+            { what: "前面講過", quote: clipText(retold, RETOLD.shown) },
             { what: "可能是中國用語", quote: [...new Set(body.match(MAINLAND_WORDS))].join("、") },
         ]
             .filter(({ quote }) => quote)

@@ -25,6 +25,19 @@ const NOT_TEXT = [
 export const MARKDOWN_LINK = /\[([^[\]]+)\]\((https?:[^()]*)\)/g;
 
 const SECTION = "第 ?[\\d一二三四五六七八九十]{1,2} ?段";
+
+/** What a model says to whoever asked, before it starts and after it ends. It names the task. */
+const ASSENT = "(?:好的?|當然(?:可以)?|沒問題)[，,。！!]";
+const WORK = "(?:逐字稿|口播稿|講稿|腳本|節目筆記)";
+const ORDER = `${SECTION}|[改重][寫好]後?|修改後|(?:[為幫][你您]|根據.{1,8}?)撰?寫`;
+const TASK = `(?:(?:${ORDER}|[這本]一?[段集]|完整)(?:「[^」]*」)?的? ?)`;
+const PREAMBLE = new RegExp(
+    `^(?:${ASSENT}\\s?){0,2}(?:以下[是為]|下面是|這是|我[來會]?寫)我?(?=[^：:]*(?:${WORK}|${ORDER}))` +
+        `(?:${TASK}{1,3}(?:${WORK}|內容|版本)?|${WORK})(?:內容)?(?:（[^）]*）)?(?:[：:]|(?<=以下.*)。)`,
+);
+const AFTERWORD = new RegExp(`^以上就?[是為]${TASK}{0,3}${WORK}[。！!]?$`);
+const ONLY_ASSENT = new RegExp(`^${ASSENT}$`);
+
 const SCRIPT_LINE = [
     [/^#{1,6}\s[^。！？!?]*$/, ""],
     [
@@ -38,19 +51,8 @@ const SCRIPT_LINE = [
         /^(?:[【[](?:主持人|旁白)[】\]][：:]?|(?:主持人|旁白|host) ?(?:[（(].{1,10}?[）)])?[：:](?!「))/i,
         "",
     ],
+    [AFTERWORD, ""],
 ];
-
-/** What a model says to whoever asked, before it starts and after it ends. It names the task. */
-const ASSENT = "(?:好的?|當然(?:可以)?|沒問題)[，,。！!]";
-const WORK = "(?:逐字稿|口播稿|講稿|腳本|節目筆記)";
-const ORDER = `${SECTION}|[改重][寫好]後?|修改後|(?:[為幫][你您]|根據.{1,8}?)撰?寫`;
-const TASK = `(?:(?:${ORDER}|[這本]一?[段集]|完整)(?:「[^」]*」)?的? ?)`;
-const PREAMBLE = new RegExp(
-    `^(?:${ASSENT}\\s?){0,2}(?:以下[是為]|下面是|這是|我[來會]?寫)我?(?=[^：:]*(?:${WORK}|${ORDER}))` +
-        `(?:${TASK}{1,3}(?:${WORK}|內容|版本)?|${WORK})(?:內容)?(?:（[^）]*）)?(?:[：:]|(?<=以下.*)。)`,
-);
-const AFTERWORD = [new RegExp(`^以上就?[是為]${TASK}{0,3}${WORK}[。！!]?$`), ""];
-const ONLY_ASSENT = new RegExp(`^${ASSENT}$`);
 
 export const mayLeadToPreamble = (sentence) => ONLY_ASSENT.test(sentence.trim());
 export const dropPreamble = (sentence) => sentence.replace(PREAMBLE, "");
@@ -64,7 +66,7 @@ export const stripMarkup = (sentence, startsLine) =>
 
 /** Takes out of one sentence what is certainly not speech. */
 export const keepSpeech = (sentence, startsLine) => {
-    const unlabelled = startsLine ? applyRules(sentence, [...SCRIPT_LINE, AFTERWORD]) : sentence;
+    const unlabelled = startsLine ? applyRules(sentence, SCRIPT_LINE) : sentence;
     const text = unlabelled.replace(MARKDOWN_LINK, "$1");
     const spoken = mendPlaceholders(
         dropDirections(stripMarkup(dropStarredDirections(text), startsLine)),

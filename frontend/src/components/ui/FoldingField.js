@@ -1,4 +1,4 @@
-import { countTyped } from "@youliao/contract";
+import { clipText, countTyped } from "@youliao/contract";
 import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { useStrings } from "../../hooks/useStrings";
@@ -77,10 +77,10 @@ const FoldingField = ({ label, value, onChangeText, error, autoFocus, ...props }
             }`}
         >
             <AppText tone="soft" numberOfLines={3}>
-                {Array.from(text.slice(0, 2 * PREVIEW_LENGTH).trim())
-                    .slice(0, PREVIEW_LENGTH)
-                    .join("")
-                    .replace(/\s+/g, " ")}
+                {clipText(text.slice(0, 2 * PREVIEW_LENGTH).trim(), PREVIEW_LENGTH).replace(
+                    /\s+/g,
+                    " ",
+                )}
             </AppText>
             <View className="flex-row items-center gap-2">
                 <AppText variant="caption" tone={error ? "danger" : "muted"} className="flex-1">
